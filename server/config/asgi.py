@@ -1,0 +1,36 @@
+"""One port for both protocols.
+
+HTTP goes through Django's WSGI handler on a thread pool, because its threads keep their database
+connections. Django's ASGI handler opens a connection for each request.
+"""
+
+import os
+
+from a2wsgi import WSGIMiddleware
+from channels.routing import ProtocolTypeRouter
+from django.core.wsgi import get_wsgi_application
+
+HTTP_THREAD_COUNT = 8
+
+
+def create_application() -> ProtocolTypeRouter:
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+    wsgi_application = get_wsgi_application()
+
+    # These modules need the setup that get_wsgi_application performs.
+    from parcel_post.live.routing import websocket_router
+    from parcel_post.places.localities import get_localities
+
+    # Build the index now, so that the first address suggestion does not wait for it.
+    get_localities()
+
+    return ProtocolTypeRouter(
+        {
+            # a2wsgi and django-stubs describe the WSGI environ with different types.
+            "http": WSGIMiddleware(wsgi_application, workers=HTTP_THREAD_COUNT),  # type: ignore[arg-type]
+            "websocket": websocket_router,
+        }
+    )
+
+
+application = create_application()

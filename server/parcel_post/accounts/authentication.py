@@ -1,0 +1,34 @@
+from django.http import HttpRequest
+from rest_framework.authentication import TokenAuthentication
+from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
+from rest_framework.request import Request
+
+from parcel_post.accounts.models import AuthToken, User
+from parcel_post.core.credentials import hash_token
+
+
+class DigestTokenAuthentication(TokenAuthentication):
+    def authenticate_credentials(self, key: str) -> tuple[User, AuthToken]:
+        auth_token = find_auth_token(key)
+        if auth_token is None:
+            raise AuthenticationFailed
+        return auth_token.user, auth_token
+
+
+def find_auth_token(token: str) -> AuthToken | None:
+    """Look an active user's token up by its digest, with the user and station in one query."""
+    auth_tokens = AuthToken.objects.select_related("user__station")
+    auth_token = auth_tokens.filter(pk=hash_token(token)).first()
+    return auth_token if auth_token and auth_token.user.is_active else None
+
+
+def get_user(request: HttpRequest) -> User:
+    if not isinstance(request.user, User):
+        raise NotAuthenticated
+    return request.user
+
+
+def get_auth_token(request: Request) -> AuthToken:
+    if not isinstance(request.auth, AuthToken):
+        raise NotAuthenticated
+    return request.auth

@@ -1,0 +1,9 @@
+from django.urls import path
+
+from parcel_post.accounts import views
+
+urlpatterns = [
+    path("auth/request-code", views.RequestCodeView.as_view()),
+    path("auth/verify", views.VerifyCodeView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+]

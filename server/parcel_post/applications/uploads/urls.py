@@ -1,0 +1,8 @@
+from django.urls import path
+
+from parcel_post.applications.uploads import views
+
+urlpatterns = [
+    path("uploads", views.UploadListView.as_view()),
+    path("uploads/<uuid:id>", views.UploadContentView.as_view()),
+]

@@ -1,0 +1,25 @@
+{% load qr_codes static %}<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Parcel labels</title>
+    <link rel="icon" href="{% static 'core/logo.svg' %}" />
+    <link rel="stylesheet" href="{% static 'console/labels.css' %}" />
+  </head>
+  <body onload="window.print()">
+    {% for parcel in parcels %}
+      <article>
+        <header>
+          <span>PARCEL POST</span>
+          <span>{{ parcel.size_band }} · {{ parcel.weight_kg|stringformat:"g" }} kg</span>
+        </header>
+        <img src="{{ parcel.tracking_code|qr_code_uri }}" alt="" />
+        <h1>{{ parcel.tracking_code }}</h1>
+        <p>TO</p>
+        <h2>{{ parcel.recipient_name }}</h2>
+        <p>{{ parcel.station.name }}, {{ parcel.station.address }}</p>
+        <footer>FROM {{ parcel.sender_name }}</footer>
+      </article>
+    {% endfor %}
+  </body>
+</html>
