@@ -1,0 +1,25 @@
+export const collect = {
+  title: 'Collect',
+  searchLabel: 'Find the parcel',
+  searchHint: 'Tracking code, phone number or its last 4 digits',
+  scan: 'Scan the label',
+  waiting: '{{total}} waiting',
+  emptyTitle: 'No parcels are waiting',
+  emptyMessage: 'Parcels you receive wait here for their customers.',
+  codeTitle: 'Collection code',
+  codeHint: 'Ask the customer for the 6 digits in their SMS.',
+  idChecked: 'I checked the customer’s ID',
+  resend: 'Send the customer a new code',
+  resent: 'New code sent to {{phone}}',
+  release: 'Release parcel',
+  lockedTitle: 'Locked for {{time}}',
+  lockedMessage:
+    'The wrong code was entered 5 times. Keep the parcel on its shelf and try again at {{time}}.',
+  backToSearch: 'Back to search',
+  goneTitle: 'No longer waiting',
+  goneMessage:
+    '{{trackingCode}} is marked “{{status}}”, so it cannot be released.',
+  collectedTitle: 'Parcel collected',
+  collectedMessage: 'Give {{trackingCode}} to {{name}}.',
+  alsoWaiting: 'Also waiting for this customer',
+} as const;

@@ -1,0 +1,38 @@
+export const station = {
+  role: {owner: 'Owner', staff: 'Staff'},
+  inactiveTitle: 'This station is paused',
+  inactiveMessage:
+    'Parcel Post has made it read-only. Contact us to reopen it.',
+  hours: {
+    title: 'Opening hours',
+    rule: 'Open at least 5 days a week.',
+    tooFewDays: 'Pick at least 5 open days.',
+    closed: 'Closed',
+    allDay: 'Open 24 hours',
+    overnight: 'Closes the next day',
+    everyDay: 'Every day',
+    dayRange: '{{first}} to {{last}}',
+    isOpen: 'Open on {{day}}',
+    opens: '{{day}} opens at {{time}}',
+    closes: '{{day}} closes at {{time}}',
+    copy: 'Copy {{day}} to all open days',
+  },
+  weekday: {
+    mon: 'Monday',
+    tue: 'Tuesday',
+    wed: 'Wednesday',
+    thu: 'Thursday',
+    fri: 'Friday',
+    sat: 'Saturday',
+    sun: 'Sunday',
+  },
+  weekdayShort: {
+    mon: 'Mon',
+    tue: 'Tue',
+    wed: 'Wed',
+    thu: 'Thu',
+    fri: 'Fri',
+    sat: 'Sat',
+    sun: 'Sun',
+  },
+} as const;
