@@ -12,6 +12,7 @@ urlpatterns = [
     path("dev/stations", views.StationListView.as_view()),
     path("dev/stations/<uuid:id>/deactivate", views.DeactivateStationView.as_view()),
     path("dev/stations/<uuid:id>/inbound-parcels", views.InboundParcelListView.as_view()),
+    path("dev/stations/<uuid:id>/labels", views.LabelListView.as_view()),
     path("dev/stations/<uuid:id>/pickup", views.SchedulePickupView.as_view()),
     path("dev/stations/<uuid:id>/payout", views.PayoutView.as_view()),
 ]

@@ -11,7 +11,8 @@ from dev.logins import APP_LOGINS, CONSOLE_LOGINS, CONSOLE_PASSWORD
 from dev.models import InboxMessage
 from dev.stations import create_approved_station
 from parcel_post.core.views import PublicView
-from parcel_post.parcels.models import InboundParcel
+from parcel_post.parcels.models import InboundParcel, Parcel, ParcelStatus
+from parcel_post.parcels.shelves.selectors import IS_IN_SHOP
 from parcel_post.stations.models import Station
 from parcel_post.stations.services import update_station
 
@@ -59,11 +60,21 @@ class DeactivateStationView(PublicView):
         return Response(status=204)
 
 
-class InboundParcelListView(PublicView):
+class LabelListView(PublicView):
     def get(self, request: Request, id: UUID) -> Response:
-        parcels = InboundParcel.objects.filter(station_id=id, received_at=None)
-        return Response(parcels.order_by("created_at").values_list("tracking_code", flat=True))
+        inbound = InboundParcel.objects.filter(station_id=id, received_at=None)
+        outbound = Parcel.objects.filter(IS_IN_SHOP, station_id=id, pickup_scanned_at=None).exclude(
+            status=ParcelStatus.AT_STATION
+        )
+        return Response(
+            {
+                "inbound": inbound.order_by("created_at").values_list("tracking_code", flat=True),
+                "outbound": outbound.order_by("created_at").values_list("tracking_code", flat=True),
+            }
+        )
 
+
+class InboundParcelListView(PublicView):
     def post(self, request: Request, id: UUID) -> Response:
         station = get_object_or_404(Station, pk=id)
         return Response(
