@@ -3,13 +3,14 @@ from decimal import Decimal
 import factory
 from factory.django import DjangoModelFactory
 
-from parcel_post.accounts.models import User
+from parcel_post.accounts.models import Role, User
 from parcel_post.applications.models import Application, ApplicationStatus, ShopType
 from parcel_post.dispatch.models import Rider
 from parcel_post.parcels.models import Direction, InboundParcel, Parcel, ParcelStatus, SizeBand
 from parcel_post.parcels.transitions import insert_parcel, transition_parcels
 from parcel_post.stations.creation import create_station
 from parcel_post.stations.models import Station
+from parcel_post.wallet.models import BankAccount, HolderCheck, Withdrawal
 
 OPENING_HOURS = {
     **{day: {"open": "08:00", "close": "20:00"} for day in ["mon", "tue", "wed", "thu", "fri"]},
@@ -70,6 +71,12 @@ class StationFactory(DjangoModelFactory):
         return station
 
 
+class StaffFactory(UserFactory):
+    station = factory.SubFactory(StationFactory)
+    role = Role.STAFF
+    display_name = "Emeka Obi"
+
+
 class ShipmentFactory(DjangoModelFactory):
     class Meta:
         abstract = True
@@ -127,3 +134,32 @@ class RiderFactory(DjangoModelFactory):
     name = "Kunle Ajayi"
     phone = factory.Sequence(lambda index: f"0902{index:07}")
     state_code = "LA"
+
+
+class BankAccountFactory(DjangoModelFactory):
+    """An account that is verified, and whose holder Finance has confirmed."""
+
+    class Meta:
+        model = BankAccount
+
+    station = factory.SubFactory(StationFactory)
+    bank_code = "011"
+    bank_name = "First Bank"
+    account_number = "0000014579"
+    account_name = "Adeola Pharmacy"
+    verified = True
+    holder_check = HolderCheck.CONFIRMED
+
+
+class WithdrawalFactory(DjangoModelFactory):
+    class Meta:
+        model = Withdrawal
+
+    bank_account = factory.SubFactory(BankAccountFactory)
+    station = factory.SelfAttribute("bank_account.station")
+    bank_code = factory.SelfAttribute("bank_account.bank_code")
+    bank_name = factory.SelfAttribute("bank_account.bank_name")
+    account_number = factory.SelfAttribute("bank_account.account_number")
+    account_name = factory.SelfAttribute("bank_account.account_name")
+    requested_by = factory.SelfAttribute("station.application.owner")
+    amount = 3000
