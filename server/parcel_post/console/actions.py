@@ -6,7 +6,7 @@ from typing import Any
 
 from django.contrib import messages
 from django.db.models import QuerySet
-from django.http import Http404, HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse
 from django.urls import reverse
 from unfold.admin import ModelAdmin
 from unfold.decorators import action
@@ -37,8 +37,6 @@ def service_action(
             model_admin: ModelAdmin, request: HttpRequest, form: BaseDialogForm, object_id: str
         ) -> HttpResponse:
             row = model_admin.get_object(request, object_id)
-            if row is None:
-                raise Http404
             values = {field.name: form.cleaned_data[field.name] for field in form.visible_fields()}
             try:
                 success_message = method(model_admin, request, row, **values)
@@ -55,11 +53,18 @@ def service_action(
             "form_class": form_class,
             "form_submit_text": "Confirm",
         }
-        button = action(
+        handle_dialog = action(
             description=label, permissions=[permission], variant=variant, dialog=dialog
         )(run_action)
-        button.is_available = is_available
-        return button
+        handle_dialog.is_available = is_available
+
+        @functools.wraps(handle_dialog)
+        def handle_request(model_admin: ModelAdmin, request: HttpRequest, object_id: str) -> Any:
+            # Raises Http404 before the theme builds the dialog's form from object_id.
+            model_admin.get_object(request, object_id)
+            return handle_dialog(model_admin, request, object_id=object_id)
+
+        return handle_request
 
     return decorate
 
@@ -92,6 +97,6 @@ def redirect_dialog(url: str) -> HttpResponse:
 
 def _redirect_to_row(model_admin: ModelAdmin, request: HttpRequest, object_id: str) -> HttpResponse:
     url_prefix = f"admin:{model_admin.opts.app_label}_{model_admin.opts.model_name}"
-    if model_admin.get_object(request, object_id) is None:
+    if not model_admin.get_queryset(request).filter(pk=object_id).exists():
         return redirect_dialog(reverse(f"{url_prefix}_changelist"))
     return redirect_dialog(reverse(f"{url_prefix}_change", args=[object_id]))

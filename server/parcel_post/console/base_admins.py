@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.http import HttpRequest, HttpResponse
+from django.http import Http404, HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from unfold.admin import ModelAdmin
 
@@ -9,7 +9,6 @@ class ConsoleAdmin(ModelAdmin):
     """Rows are never deleted, and a row's page shows only the actions that apply to it."""
 
     list_per_page = 50
-    show_full_result_count = False
 
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
@@ -22,10 +21,17 @@ class ConsoleAdmin(ModelAdmin):
     def has_create_permission(self, request: HttpRequest) -> bool:
         return bool(super().has_add_permission(request))
 
+    def get_object(self, request: HttpRequest, object_id: str, from_field: Any = None) -> Any:
+        """Raise Http404 for an unknown or malformed id, where Django's admin would redirect."""
+        row = super().get_object(request, object_id, from_field)
+        if row is None:
+            raise Http404
+        return row
+
     def get_actions_detail(self, request: HttpRequest, object_id: str) -> list[Any]:
         row = self.get_object(request, object_id)
         actions = super().get_actions_detail(request, object_id)
-        return [action for action in actions if row and action.method.is_available(row)]
+        return [action for action in actions if action.method.is_available(row)]
 
     def render_page(
         self, request: HttpRequest, template_name: str, context: dict[str, Any]

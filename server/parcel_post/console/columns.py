@@ -1,10 +1,12 @@
-"""Factories of read-only columns and fields."""
+"""Factories of read-only values that serve as a list's column and as a field of a row's page."""
 
 from typing import Any
 
-from unfold.decorators import display
+from django.contrib.admin import display
+from django.utils.html import format_html
 
 from parcel_post.core.money import format_money
+from parcel_post.parcels.models.shipment import ShipmentDetails
 
 STATUSES_BY_COLOR = {
     "success": ["approved", "collected", "confirmed", "delivered", "done", "paid"],
@@ -26,8 +28,29 @@ def create_money_column(field_name: str, heading: str) -> Any:
 
 
 def create_status_column(field_name: str = "status", heading: str = "Status") -> Any:
-    @display(description=heading, label=COLOR_BY_STATUS)
-    def get_status(model_admin: object, row: object) -> tuple[str, str]:
-        return getattr(row, field_name), getattr(row, f"get_{field_name}_display")()
+    # The theme's `label` option draws a badge only in lists.
+    @display(description=heading)
+    def render_badge(model_admin: object, row: object) -> str:
+        color = COLOR_BY_STATUS[getattr(row, field_name)]
+        label = getattr(row, f"get_{field_name}_display")()
+        return format_html('<span class="badge badge-{}">{}</span>', color, label)
 
-    return get_status
+    return render_badge
+
+
+def create_user_column(field_name: str, heading: str) -> Any:
+    """Show a user without the default link, which only a superuser may follow."""
+
+    @display(description=heading)
+    def get_user_name(model_admin: object, row: object) -> str:
+        return str(getattr(row, field_name))
+
+    return get_user_name
+
+
+def create_weight_column() -> Any:
+    @display(description="Weight")
+    def format_weight(model_admin: object, shipment: ShipmentDetails) -> str:
+        return f"{shipment.weight_kg.normalize():f} kg"
+
+    return format_weight

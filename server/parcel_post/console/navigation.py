@@ -15,7 +15,7 @@ LINKS_BY_SECTION = {
         ("Parcels", "package_2", "parcels.parcel"),
         ("Inbound parcels", "move_to_inbox", "parcels.inboundparcel"),
         ("Unknown parcels", "help", "parcels.unknownparcelreport"),
-        ("Unsent messages", "sms_failed", "notifications.outboxmessage"),
+        ("Outbox messages", "sms_failed", "notifications.outboxmessage"),
     ],
     "Finance": [
         ("Withdrawals", "payments", "wallet.withdrawal"),

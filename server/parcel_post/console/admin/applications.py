@@ -4,7 +4,7 @@ from uuid import UUID
 from django import forms
 from django.contrib import admin
 from django.contrib.auth.decorators import permission_required
-from django.db.models import QuerySet
+from django.db.models import Case, F, QuerySet, When
 from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.urls import URLPattern, path
@@ -13,7 +13,7 @@ from unfold.forms import BaseDialogForm
 from unfold.widgets import UnfoldAdminTextareaWidget
 
 from parcel_post.applications import review
-from parcel_post.applications.models import Application, ApplicationStatus, Upload
+from parcel_post.applications.models import PENDING_STATUSES, Application, ApplicationStatus, Upload
 from parcel_post.applications.selectors import find_registration_conflicts
 from parcel_post.applications.uploads.responses import create_file_response
 from parcel_post.console.actions import service_action
@@ -21,6 +21,8 @@ from parcel_post.console.admin.stations import RatesForm, format_opening_hours
 from parcel_post.console.base_admins import ReadOnlyAdmin
 from parcel_post.console.columns import create_status_column
 from parcel_post.console.work_queues import WorkQueueFilter
+
+PENDING_SINCE = Case(When(status__in=PENDING_STATUSES, then="submitted_at"))
 
 
 class DeclineForm(BaseDialogForm):
@@ -38,7 +40,8 @@ class ApplicationAdmin(ReadOnlyAdmin):
     list_display = ["shop_name", "shop_type", "address", "status_label", "submitted_at"]
     list_filter = [WorkQueueFilter, "status"]
     search_fields = ["shop_name", "owner_name", "=registration_no", "=contact_phone"]
-    ordering = ["submitted_at"]
+    search_help_text = "Shop, owner, phone or RC number"
+    ordering = [PENDING_SINCE.asc(nulls_last=True), F("decided_at").desc()]
     fields = [
         "status_label",
         "shop_name",

@@ -22,24 +22,29 @@ class BankAccountAdmin(ReadOnlyAdmin):
         "bank_name",
         "account_number",
         "station",
-        "verified",
+        "can_withdraw",
         "status_label",
     ]
     list_filter = [WorkQueueFilter, "holder_check"]
     list_select_related = ["station"]
     search_fields = ["account_name", "=account_number", "station__name"]
+    search_help_text = "Account name, number or station"
     ordering = ["-created_at"]
     fields = [*list_display, "shop_owner", "rejection_reason", "created_at", "replaced_at"]
     actions_detail = ["reject", "confirm"]
 
     status_label = create_status_column("holder_check", "Holder check")
 
+    @admin.display(boolean=True)
+    def can_withdraw(self, account: BankAccount) -> bool:
+        return account.verified and account.replaced_at is None
+
     def shop_owner(self, account: BankAccount) -> str:
         return account.station.application.owner_name
 
     @service_action(
         "Confirm holder",
-        description="Our bank shows that the shop or its owner holds this account.",
+        description="Confirm only after our bank shows the shop or its owner as the holder.",
         is_available=is_unchecked,
         variant=ActionVariant.PRIMARY,
     )

@@ -7,6 +7,7 @@ from unfold.enums import ActionVariant
 from unfold.paginator import InfinitePaginator
 
 from parcel_post.console.base_admins import ReadOnlyAdmin
+from parcel_post.console.columns import create_money_column, create_weight_column
 from parcel_post.console.inbound_entry import handle_inbound_entry
 from parcel_post.console.manifest_import import handle_manifest_import
 from parcel_post.parcels.models import InboundParcel
@@ -30,9 +31,23 @@ class InboundParcelAdmin(ReadOnlyAdmin):
     ordering = ["-created_at"]
     sortable_by: list[str] = []
     paginator = InfinitePaginator
-    fields = [*list_display, "recipient_phone", "sender_name", "size_band", "weight_kg", "contents"]
+    show_full_result_count = False
+    fields = [
+        ("tracking_code", "station"),
+        ("courier", "external_reference"),
+        ("sender_name", "sender_phone"),
+        ("recipient_name", "recipient_phone"),
+        ("size_band", "weight"),
+        ("value", "cover"),
+        ("created_at", "received_at"),
+        "contents",
+    ]
     actions = ["print_labels"]
     actions_list = ["add_parcel", "import_manifest"]
+
+    weight = create_weight_column()
+    value = create_money_column("declared_value", "Declared value")
+    cover = create_money_column("insured_amount", "Insured for")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[InboundParcel]:
         return InboundParcel.objects.prefetch_related("station", "courier")

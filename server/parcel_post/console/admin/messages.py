@@ -24,6 +24,7 @@ class OutboxMessageAdmin(ReadOnlyAdmin):
     ]
     list_filter = [WorkQueueFilter, "state", "channel"]
     search_fields = ["recipient"]
+    search_help_text = "Phone number or e-mail"
     ordering = ["-pk"]
 
     status_label = create_status_column("state")

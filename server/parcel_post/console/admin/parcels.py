@@ -4,17 +4,27 @@ from django.http import HttpRequest
 from django.utils import timezone
 from unfold.admin import TabularInline
 from unfold.enums import ActionVariant
+from unfold.forms import BaseDialogForm
 from unfold.paginator import InfinitePaginator
 
 from parcel_post.accounts.authentication import get_user
 from parcel_post.console.actions import service_action
 from parcel_post.console.base_admins import ReadOnlyAdmin
-from parcel_post.console.columns import create_money_column, create_status_column
-from parcel_post.console.form_fields import ReasonForm
+from parcel_post.console.columns import (
+    create_money_column,
+    create_status_column,
+    create_user_column,
+    create_weight_column,
+)
+from parcel_post.console.form_fields import TextField
 from parcel_post.console.work_queues import WorkQueueFilter
 from parcel_post.parcels.delivery import mark_send_delivered
 from parcel_post.parcels.models import Parcel, ParcelEvent, ParcelStatus, UnknownParcelReport
 from parcel_post.parcels.selectors import build_exact_search_condition
+
+
+class ResolutionForm(BaseDialogForm):
+    resolution = TextField(max_length=200)
 
 
 class TimelineInline(TabularInline):
@@ -42,13 +52,14 @@ class ParcelAdmin(ReadOnlyAdmin):
     ordering = ["-created_at"]
     sortable_by: list[str] = []
     paginator = InfinitePaginator
+    show_full_result_count = False
     fields = [
         ("tracking_code", "status_label"),
         ("station", "direction"),
         ("sender_name", "sender_phone"),
         ("recipient_name", "recipient_phone"),
         ("destination", "contents"),
-        ("size_band", "weight_kg"),
+        ("size_band", "weight"),
         ("value", "cover"),
         ("price_paid", "pickup"),
         ("shelf", "collect_by"),
@@ -57,6 +68,7 @@ class ParcelAdmin(ReadOnlyAdmin):
     actions_detail = ["mark_delivered"]
 
     status_label = create_status_column()
+    weight = create_weight_column()
     value = create_money_column("declared_value", "Declared value")
     cover = create_money_column("insured_amount", "Insured for")
     price_paid = create_money_column("price", "Price")
@@ -84,22 +96,25 @@ class ParcelAdmin(ReadOnlyAdmin):
 
 @admin.register(UnknownParcelReport)
 class UnknownParcelReportAdmin(ReadOnlyAdmin):
-    list_display = ["scanned_text", "station", "reported_by", "created_at", "resolved_at"]
+    list_display = ["scanned_text", "station", "reporter", "created_at", "resolved_at"]
     list_filter = [WorkQueueFilter]
     list_select_related = ["station", "reported_by"]
     search_fields = ["scanned_text", "station__name"]
+    search_help_text = "Scanned text or station"
     ordering = ["-created_at"]
     fields = [*list_display, "resolution"]
     actions_detail = ["resolve"]
+
+    reporter = create_user_column("reported_by", "Reported by")
 
     @service_action(
         "Resolve",
         description="Say what the parcel turned out to be.",
         is_available=lambda report: report.resolved_at is None,
-        form_class=ReasonForm,
+        form_class=ResolutionForm,
         variant=ActionVariant.PRIMARY,
     )
-    def resolve(self, request: HttpRequest, report: UnknownParcelReport, reason: str) -> None:
-        report.resolution = reason
+    def resolve(self, request: HttpRequest, report: UnknownParcelReport, resolution: str) -> None:
+        report.resolution = resolution
         report.resolved_at = timezone.now()
         report.save(update_fields=["resolution", "resolved_at"])

@@ -3,6 +3,7 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.http import HttpRequest
+from django.utils import timezone
 from unfold.enums import ActionVariant
 from unfold.forms import BaseDialogForm
 from unfold.widgets import UnfoldAdminSelectWidget
@@ -36,6 +37,7 @@ class RiderAdmin(ConsoleAdmin):
     list_display = ["name", "phone", "state_code", "active"]
     list_filter = ["active", "state_code"]
     search_fields = ["name", "phone"]
+    search_help_text = "Name or phone number"
     ordering = ["name"]
 
 
@@ -45,11 +47,15 @@ class PickupAdmin(ReadOnlyAdmin):
     list_filter = [WorkQueueFilter, "status"]
     list_select_related = ["station"]
     search_fields = ["station__name", "rider_name"]
+    search_help_text = "Station or rider"
     ordering = ["-scheduled_for"]
-    fields = [*list_display, "tracking_codes", "lock_ends_at", "finished_at"]
+    fields = [*list_display, "tracking_codes", "code_locked_until", "finished_at"]
     actions_detail = ["reassign", "reissue_code", "cancel"]
 
     status_label = create_status_column()
+
+    def code_locked_until(self, pickup: Pickup) -> str:
+        return f"{timezone.localtime(pickup.locked_until):%H:%M}" if pickup.locked_until else "-"
 
     def tracking_codes(self, pickup: Pickup) -> str:
         return ", ".join(pickup.parcels.values_list("tracking_code", flat=True))

@@ -17,6 +17,7 @@ from parcel_post.console.base_admins import ReadOnlyAdmin
 from parcel_post.console.columns import create_money_column
 from parcel_post.console.form_fields import NairaField, PercentField, format_percentage
 from parcel_post.console.work_queues import WorkQueueFilter
+from parcel_post.dispatch.deactivation import deactivate_station
 from parcel_post.dispatch.retrieval import record_retrieval
 from parcel_post.stations.models import KitStatus, Station
 from parcel_post.stations.opening_hours import WEEKDAYS
@@ -58,7 +59,12 @@ class OnboardingForm(StationForm):
 @admin.display(description="Opening hours")
 def format_opening_hours(model_admin: object, shop: Application | Station) -> str:
     def format_day(hours: dict[str, str] | None) -> str:
-        return f"{hours['open']}–{hours['close']}" if hours else "closed"
+        if hours is None:
+            return "closed"
+        if hours["close"] == hours["open"]:
+            return f"24 hours from {hours['open']}"
+        suffix = " the next day" if hours["close"] < hours["open"] else ""
+        return f"{hours['open']}–{hours['close']}{suffix}"
 
     lines = [(day.title(), format_day(shop.opening_hours[day])) for day in WEEKDAYS]
     return format_html_join("", "<div>{} {}</div>", lines)
@@ -69,6 +75,7 @@ class StationAdmin(ReadOnlyAdmin):
     list_display = ["name", "address", "commission", "fee", "kit_status", "active"]
     list_filter = [WorkQueueFilter, "active", "kit_status"]
     search_fields = ["name", "address"]
+    search_help_text = "Name or address"
     ordering = ["name"]
     fields = [
         "name",
@@ -76,6 +83,7 @@ class StationAdmin(ReadOnlyAdmin):
         "active",
         "address",
         "state_code",
+        "owner",
         "hours",
         "commission",
         "fee",
@@ -91,6 +99,9 @@ class StationAdmin(ReadOnlyAdmin):
 
     def has_retrieve_permission(self, request: HttpRequest, object_id: Any = None) -> bool:
         return request.user.has_perm("parcels.change_parcel")
+
+    def owner(self, station: Station) -> str:
+        return f"{station.application.owner_name}, {station.application.contact_phone}"
 
     def commission(self, station: Station) -> str:
         return f"{format_percentage(station.commission_rate)}%"
@@ -114,12 +125,12 @@ class StationAdmin(ReadOnlyAdmin):
 
     @service_action(
         "Deactivate",
-        description="The station becomes read-only, and gets no inbound parcels or pickups.",
+        description="The station becomes read-only and gets no parcels. Its pickup is cancelled.",
         is_available=lambda station: station.active,
         variant=ActionVariant.DANGER,
     )
     def deactivate(self, request: HttpRequest, station: Station) -> None:
-        update_station(station_id=station.pk, active=False)
+        deactivate_station(station_id=station.pk, actor=get_user(request))
 
     @service_action(
         "Activate",

@@ -11,7 +11,11 @@ from unfold.enums import ActionVariant
 from parcel_post.accounts.authentication import get_user
 from parcel_post.console.actions import apply_to_rows, redirect_dialog, service_action
 from parcel_post.console.base_admins import ReadOnlyAdmin
-from parcel_post.console.columns import create_money_column, create_status_column
+from parcel_post.console.columns import (
+    create_money_column,
+    create_status_column,
+    create_user_column,
+)
 from parcel_post.console.form_fields import ReasonForm
 from parcel_post.console.work_queues import WorkQueueFilter
 from parcel_post.core.money import format_money
@@ -34,15 +38,27 @@ class WithdrawalAdmin(ReadOnlyAdmin):
     ]
     list_filter = [WorkQueueFilter, "state"]
     list_select_related = ["station", "bank_account", "batch"]
-    search_fields = ["station__name", "=account_number"]
+    search_fields = ["station__name", "=account_number", "=id"]
+    search_help_text = "Station, account number or reference"
     ordering = ["-requested_at"]
-    fields = [*list_display, "bank_name", "account_number", "requested_by", "failure_reason", "id"]
+    fields = [
+        ("naira", "status_label"),
+        ("station", "requester"),
+        ("bank_account", "holder_check"),
+        ("account_number", "batch"),
+        ("requested_at", "reference"),
+        "failure_reason",
+    ]
     actions = ["mark_selected_paid"]
     actions_list = ["export"]
     actions_detail = ["mark_failed", "mark_paid"]
 
     naira = create_money_column("amount", "Amount")
     status_label = create_status_column("state")
+    requester = create_user_column("requested_by", "Requested by")
+
+    def reference(self, withdrawal: Withdrawal) -> str:
+        return str(withdrawal.pk)
 
     def holder_check(self, withdrawal: Withdrawal) -> str:
         return withdrawal.bank_account.get_holder_check_display()
@@ -107,12 +123,14 @@ def download_payout_file(request: HttpRequest, batch_id: int) -> HttpResponse:
 
 @admin.register(PayoutBatch)
 class PayoutBatchAdmin(ReadOnlyAdmin):
-    fields = ["created_at", "created_by", "withdrawal_count", "total", "file"]
+    fields = ["created_at", "creator", "withdrawal_count", "total", "file"]
     list_display = ["__str__", *fields]
     ordering = ["-pk"]
 
+    creator = create_user_column("created_by", "Created by")
+
     def get_queryset(self, request: HttpRequest) -> QuerySet[PayoutBatch]:
-        return PayoutBatch.objects.prefetch_related("withdrawals")
+        return PayoutBatch.objects.select_related("created_by").prefetch_related("withdrawals")
 
     def get_urls(self) -> list[URLPattern]:
         view = self.admin_site.admin_view(download_payout_file)

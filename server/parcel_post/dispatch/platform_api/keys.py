@@ -12,5 +12,5 @@ def issue_platform_key(*, courier: Courier) -> str:
 
 
 def revoke_platform_key(*, platform_key: PlatformKey) -> None:
-    platform_key.revoked_at = timezone.now()
-    platform_key.save(update_fields=["revoked_at"])
+    valid_keys = PlatformKey.objects.filter(revoked_at=None)
+    valid_keys.filter(pk=platform_key.pk).update(revoked_at=timezone.now())

@@ -1,11 +1,19 @@
 /* The theme ships only the utility classes that it uses, so our pages have their own. */
 :root {
   --panel-border: var(--color-base-200);
+  --surface: #fff;
+  --success: #0b6b51;
+  --info: #1a56a8;
+  --danger: #b3261e;
   --warning: #8a5200;
   --warning-container: #fff1d4;
 }
 .dark {
   --panel-border: var(--color-base-800);
+  --surface: var(--color-base-900);
+  --success: #52d1a5;
+  --info: #9cc3ff;
+  --danger: #ffb4ab;
   --warning: #ffcb6b;
   --warning-container: #33270f;
 }
@@ -48,6 +56,9 @@
   font-weight: 700;
   line-height: 44px;
 }
+.evidence {
+  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+}
 .evidence img,
 .evidence video {
   width: 100%;
@@ -71,6 +82,60 @@
 }
 .toolbar h2 {
   margin: 0 auto 0 0;
+}
+.period-form {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  column-gap: 16px;
+  padding-bottom: 0;
+}
+.period-form button {
+  margin: 28px 0 16px;
+}
+.badge {
+  padding: 3px 10px;
+  border-radius: 999px;
+  background: color-mix(in srgb, currentColor 12%, transparent);
+  font-size: 12px;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.badge-success {
+  color: var(--success);
+}
+.badge-info {
+  color: var(--info);
+}
+.badge-warning {
+  color: var(--warning);
+}
+.badge-danger {
+  color: var(--danger);
+}
+.empty-list {
+  margin-top: 16px;
+  padding: 64px 16px;
+  text-align: center;
+}
+.login #page {
+  background: var(--color-primary-800);
+}
+.login-card {
+  padding: 32px;
+  border-radius: 24px;
+  background: var(--surface);
+}
+.login-card > img {
+  width: 56px;
+  margin-bottom: 16px;
+}
+#result_list .nowrap:not(.field-station, .field-courier) {
+  white-space: nowrap;
+}
+#result_list .field-scanned_text,
+.notice {
+  overflow-wrap: anywhere;
 }
 .data-table {
   padding: 0;

@@ -8,13 +8,14 @@
 }
 article {
   width: 48mm;
-  padding-bottom: 5mm;
-  break-after: page;
   color: #000;
   font:
-    9pt/1.25 Roboto,
+    8pt/1.2 Roboto,
     sans-serif;
   overflow-wrap: anywhere;
+}
+article + article {
+  break-before: page;
 }
 header {
   display: flex;
@@ -24,7 +25,7 @@ header {
 }
 img {
   display: block;
-  width: 36mm;
+  width: 30mm;
   margin: auto;
 }
 h1 {
@@ -34,9 +35,46 @@ h1 {
   text-align: center;
 }
 h2 {
-  font-size: 11pt;
+  font-size: 10pt;
 }
 footer {
   margin-top: 2mm;
-  font-size: 8pt;
+}
+nav {
+  display: none;
+}
+@media screen {
+  body {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: start;
+    gap: 16px;
+    padding: 16px;
+    background: #e7edea;
+  }
+  article {
+    padding: 5mm;
+    background: #fff;
+  }
+  nav {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    width: 100%;
+    font:
+      500 15px Roboto,
+      sans-serif;
+  }
+  nav a {
+    color: #0b6b51;
+  }
+  nav button {
+    padding: 12px 16px;
+    border: 0;
+    border-radius: 10px;
+    background: #0b6b51;
+    color: #fff;
+    font: inherit;
+    cursor: pointer;
+  }
 }

@@ -2,7 +2,7 @@
 {% load unfold %}
 
 {% block content %}
-  <form class="panel toolbar" novalidate>
+  <form class="panel period-form" novalidate>
     {% for field in form %}
       {% include "unfold/helpers/field.html" %}
     {% endfor %}

@@ -7,6 +7,10 @@
     <link rel="stylesheet" href="{% static 'console/labels.css' %}" />
   </head>
   <body onload="window.print()">
+    <nav>
+      <a href="{{ request.get_full_path }}">Back to inbound parcels</a>
+      <button type="button" onclick="window.print()">Print {{ parcels|length }} label{{ parcels|pluralize }}</button>
+    </nav>
     {% for parcel in parcels %}
       <article>
         <header>
@@ -18,7 +22,10 @@
         <p>TO</p>
         <h2>{{ parcel.recipient_name }}</h2>
         <p>{{ parcel.station.name }}, {{ parcel.station.address }}</p>
-        <footer>FROM {{ parcel.sender_name }}</footer>
+        <footer>
+          <p>FROM {{ parcel.sender_name }}</p>
+          {% if parcel.external_reference %}<p>REF {{ parcel.external_reference }}</p>{% endif %}
+        </footer>
       </article>
     {% endfor %}
   </body>

@@ -61,15 +61,15 @@ dt {
 dd {
   font-weight: 500;
 }
-.code-card {
+.centered {
   display: grid;
   justify-items: center;
   gap: 4px;
   padding: 24px 16px;
   text-align: center;
 }
-.code-card img {
-  width: 256px;
+.centered img {
+  width: min(256px, 100%);
   aspect-ratio: 1;
 }
 output {
@@ -77,4 +77,9 @@ output {
   font-weight: 900;
   letter-spacing: 6px;
   line-height: 40px;
+}
+a {
+  padding: 12px;
+  color: #0b6b51;
+  font-weight: 500;
 }
