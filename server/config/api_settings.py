@@ -5,7 +5,7 @@ REST_FRAMEWORK = {
         "parcel_post.accounts.authentication.DigestTokenAuthentication"
     ],
     "DEFAULT_PERMISSION_CLASSES": ["parcel_post.stations.permissions.IsStationOperator"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["parcel_post.core.parsers.StrictCamelCaseJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_METADATA_CLASS": None,

@@ -4,6 +4,7 @@ from threading import Barrier
 from django.db import connection
 
 from parcel_post.core.errors import ServiceError
+from parcel_post.core.transactions import background_executor
 
 
 def run_concurrently(*functions):
@@ -25,3 +26,7 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(max_workers=len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def wait_for_after_commit_callbacks():
+    background_executor.submit(lambda: None).result()

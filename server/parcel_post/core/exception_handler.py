@@ -4,7 +4,13 @@ import logging
 from collections.abc import Iterator
 from typing import Any
 
-from django.core.exceptions import PermissionDenied, RequestDataTooBig, ValidationError
+from django.core.exceptions import (
+    PermissionDenied,
+    RequestDataTooBig,
+    TooManyFieldsSent,
+    TooManyFilesSent,
+    ValidationError,
+)
 from django.db import InterfaceError, OperationalError
 from django.http import Http404
 from rest_framework import exceptions
@@ -49,7 +55,7 @@ def _to_service_error(exception: Exception) -> errors.ServiceError | None:
             return errors.ForbiddenError()
         case Http404():
             return errors.NotFoundError()
-        case RequestDataTooBig():
+        case RequestDataTooBig() | TooManyFieldsSent() | TooManyFilesSent():
             return errors.RequestTooLargeError()
         case OperationalError() | InterfaceError():
             logger.error("Database unavailable: %s", exception)

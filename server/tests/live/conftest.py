@@ -6,10 +6,10 @@ import pytest
 import uvicorn
 
 from parcel_post.accounts.services import create_session
-from parcel_post.core.transactions import background_executor
 from parcel_post.live import consumers
 from parcel_post.live.routing import websocket_router
 from tests.clients import connect_socket_client
+from tests.concurrency import wait_for_after_commit_callbacks
 
 
 @pytest.fixture(scope="module")
@@ -33,8 +33,8 @@ def _disable_heartbeats(monkeypatch):
 @pytest.fixture
 def open_socket(transactional_db, socket_port):
     def open_anonymous_socket():
-        # Drain the queue, so that events of the test's setup do not reach the new socket.
-        background_executor.submit(lambda: None).result()
+        # Events of the test's setup must not reach the new socket.
+        wait_for_after_commit_callbacks()
         return stack.enter_context(connect_socket_client(socket_port))
 
     with ExitStack() as stack:

@@ -1,0 +1,27 @@
+import json
+from collections.abc import Mapping
+from typing import IO, Any
+
+from djangorestframework_camel_case.util import underscoreize
+from rest_framework.exceptions import ParseError
+from rest_framework.parsers import JSONParser
+
+
+class StrictCamelCaseJSONParser(JSONParser):
+    """Unlike the library's parser, refuses JSON that the rest of the server cannot process."""
+
+    def parse(
+        self,
+        stream: IO[Any],
+        media_type: str | None = None,
+        parser_context: Mapping[str, Any] | None = None,
+    ) -> Any:
+        try:
+            data = json.loads(stream.read().decode())
+            # Raises ValueError for NaN, infinity and lone surrogates, which json.loads accepts.
+            json.dumps(data, allow_nan=False, ensure_ascii=False).encode()
+            return underscoreize(data)
+        except RecursionError:
+            raise ParseError("The request's JSON is nested too deeply.") from None
+        except ValueError as error:
+            raise ParseError(f"The request is not valid JSON: {error}") from None
