@@ -85,10 +85,10 @@ def test_two_receives_create_one_parcel(station):
     assert len(read_texts(inbound_parcel.recipient_phone)) == 1
 
 
-def test_two_reports_of_one_code_create_one_report(station):
+def test_ten_reports_of_one_code_create_one_report(station):
     report = bind_operator(report_unknown_parcel, station, scanned_text="PP99999999")
 
-    run_concurrently(report, report)
+    run_concurrently(*[report] * 10)
 
     assert station.unknown_parcel_reports.count() == 1
 
