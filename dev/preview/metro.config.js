@@ -47,6 +47,7 @@ function servePage(request, response, next) {
 }
 
 module.exports = mergeConfig(phoneConfig, {
+  projectRoot: path.join(__dirname, '../..'),
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],

@@ -6,7 +6,6 @@ import {DEV_SETTINGS, PYTHON_PATH} from './python';
 import type {DevProcess} from './startProcesses';
 
 const PYTHON_PROCESS = {cwd: SERVER_DIRECTORY, env: DEV_SETTINGS};
-const METRO_COMMAND = `react-native start --no-interactive --host ${LOOPBACK_HOST}`;
 
 export function defineServer({
   reloadsOnChange,
@@ -39,7 +38,7 @@ export function defineWorker(): DevProcess {
 export function defineMetro(): DevProcess {
   return {
     name: 'metro',
-    command: `${METRO_COMMAND} --port ${PORTS.METRO_PORT}`,
+    command: `react-native start --no-interactive --host ${LOOPBACK_HOST} --port ${PORTS.METRO_PORT}`,
     listener: {portName: 'METRO_PORT', readyPath: '/status'},
   };
 }
@@ -48,7 +47,7 @@ export function defineMetro(): DevProcess {
 export function definePreview(apiUrl = ''): DevProcess {
   return {
     name: 'preview',
-    command: `${METRO_COMMAND} --port ${PORTS.PREVIEW_PORT} --config dev/preview/metro.config.js`,
+    command: `metro serve --host ${LOOPBACK_HOST} --port ${PORTS.PREVIEW_PORT} --config dev/preview/metro.config.js`,
     env: {PREVIEW_API_URL: apiUrl},
     listener: {
       portName: 'PREVIEW_PORT',

@@ -29,6 +29,7 @@ export function createViewfinders({
   return {
     ScannerView: props => (
       <div
+        data-testid="viewfinder"
         style={{
           ...SCENE_STYLE,
           background: `radial-gradient(${props.isTorchOn ? '#7F8F89' : '#3A4944'}, #0A100E)`,
