@@ -7,9 +7,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   testTimeout: 60_000,
-  // gluestack ships JSX, and Metro compiles the bottom sheet from its source too.
+  // gluestack ships JSX.
   transform: {'\\.jsx$': 'babel-jest'},
-  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@gluestack-ui|@gorhom|@shopify|standard-navigation)',
   ],

@@ -1,5 +1,5 @@
 import {act, render, screen, waitFor} from '@testing-library/react-native';
-import axios, {type AxiosAdapter} from 'axios';
+import axios, {AxiosError, type AxiosAdapter} from 'axios';
 
 import {App} from '@/app/App';
 import {useNetworkStore} from '@/shared/api/networkStatus';
@@ -61,6 +61,26 @@ export class TestPhone {
   async restoreNetwork() {
     await this.setNetwork('online');
     await advanceTime(3000);
+  }
+
+  /** Runs `action` while the server's responses get lost, then restores the network. */
+  async loseResponses(action: () => Promise<void>) {
+    await this.setNetwork('lostResponses');
+    await action();
+    await this.restoreNetwork();
+  }
+
+  refuseNextRequest(request: string, message: string) {
+    this.adapterOverrides.set(request, async config => {
+      const response = {
+        config,
+        headers: {},
+        status: 429,
+        statusText: '',
+        data: {code: 'rate_limited', message},
+      };
+      throw new AxiosError(message, undefined, config, null, response);
+    });
   }
 
   async scanCode(text: string, {frameCount = 1} = {}) {

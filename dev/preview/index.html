@@ -11,6 +11,6 @@
     <main id="phone"></main>
     <div id="panel"></div>
     <script src="/config.js"></script>
-    <script src="/dev/preview/index.bundle?platform=web"></script>
+    <script type="module" src="/dev/preview/index.bundle?platform=web"></script>
   </body>
 </html>

@@ -71,6 +71,7 @@ export function StationDrawerMenu({
             <Touchable
               key={routeName}
               role="menuitem"
+              aria-label={t(titleKey)}
               aria-selected={isCurrent}
               style={[styles.item, isCurrent && styles.currentItem]}
               onPress={() =>

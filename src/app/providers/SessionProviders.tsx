@@ -1,6 +1,6 @@
 import {OverlayProvider} from '@gluestack-ui/overlay';
 import {ToastProvider} from '@gluestack-ui/toast';
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {PortalProvider} from '@gorhom/portal';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 
@@ -26,7 +26,7 @@ export function SessionProviders({
       persistOptions={persistOptions}>
       <OverlayProvider>
         <ToastProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <PortalProvider>{children}</PortalProvider>
         </ToastProvider>
       </OverlayProvider>
     </PersistQueryClientProvider>

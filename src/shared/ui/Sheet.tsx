@@ -1,10 +1,10 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
+import {Portal} from '@gorhom/portal';
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -26,38 +26,32 @@ export function Sheet({
 }: PropsWithChildren<{onClose(): void}>): ReactNode {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
   useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
-
-  function handleDismiss(): void {
-    // The library also reports the closing animation that follows unmounting.
-    if (modalRef.current) {
-      onClose();
-    }
-  }
-
+  // BottomSheetModal would stay on screen if it were unmounted while still opening.
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      topInset={insets.top}
-      backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}>
-      <BottomSheetScrollView>
-        <Column
-          gap="md"
-          style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
-          {children}
-        </Column>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal>
+      <BottomSheet
+        enablePanDownToClose
+        accessible={false}
+        topInset={insets.top}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={onClose}>
+        <BottomSheetScrollView>
+          <Column
+            gap="md"
+            style={[
+              styles.content,
+              {paddingBottom: insets.bottom + spacing.lg},
+            ]}>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
   );
 }
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {collectParcel} from '@/entities/parcel/api/parcelApi';
@@ -33,6 +33,13 @@ export function Collection({
   // A refetch can show this request's effect before its response arrives, or after it was lost.
   const isUnanswered =
     collection.isPending || hasErrorCode(collection.error, 'unreachable');
+
+  // The lock screen replaces the refusal, which must not reappear when the lock ends.
+  useEffect(() => {
+    if (lockSeconds > 0 && collection.isError) {
+      collection.reset();
+    }
+  }, [lockSeconds, collection]);
 
   if (collection.isSuccess) {
     return <CollectedStep parcel={collection.data} />;

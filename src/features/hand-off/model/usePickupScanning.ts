@@ -49,26 +49,25 @@ export function usePickupScanning(pickup: Schemas['Pickup']): PickupScanning {
     onSuccess: parcel => storePickupParcel(queryClient, parcel),
   });
 
-  function submitScan(text: string): void {
+  function isScanned(text = ''): boolean {
     const trackingCode = normalizeTrackingCode(text);
-    if (
-      pickup.parcels.some(
-        parcel => parcel.isScanned && parcel.trackingCode === trackingCode,
-      )
-    ) {
-      reportOutcome('repeated');
-    } else {
-      scan.mutate(text);
-    }
+    return pickup.parcels.some(
+      parcel => parcel.isScanned && parcel.trackingCode === trackingCode,
+    );
   }
+
+  // After a lost response, the refetched pickup shows whether the request took effect.
+  const hasScanFailed =
+    scan.variables !== skippedText && !isScanned(scan.variables);
+  const scanError = hasScanFailed ? scan.error : null;
+  const undoError = isScanned(undo.variables) ? undo.error : null;
 
   return {
     lastOutcome,
     skippedText,
-    error:
-      undo.error ??
-      (hasErrorCode(scan.error, 'not_on_pickup') ? null : scan.error),
-    submitScan,
+    error: scanError ?? undoError,
+    submitScan: text =>
+      isScanned(text) ? reportOutcome('repeated') : scan.mutate(text),
     undoScan: undo.mutate,
   };
 }

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {normalizeTrackingCode} from '@/entities/parcel/model/trackingCode';
 import {finishPickup} from '@/entities/pickup/api/pickupApi';
@@ -27,7 +27,7 @@ interface RiderCode {
 
 export function useRiderCode(
   pickupId: string,
-  allowUnscanned: boolean,
+  {allowUnscanned, isLocked}: {allowUnscanned: boolean; isLocked: boolean},
 ): RiderCode {
   const {lastOutcome, reportOutcome} = useScanFeedback();
   const [text, setText] = useState('');
@@ -50,6 +50,13 @@ export function useRiderCode(
       }
     },
   });
+
+  // The lock screen replaces the refusal, which must not reappear when the lock ends.
+  useEffect(() => {
+    if (isLocked && finish.isError) {
+      finish.reset();
+    }
+  }, [isLocked, finish]);
 
   function changeText(nextText: string): void {
     const digits = nextText.replace(/\D/g, '');

@@ -39,11 +39,11 @@ export function RiderCodeStep({
   const {t} = useTranslation();
   const camera = useCamera();
   const scannedCount = countScannedParcels(pickup);
-  const riderCode = useRiderCode(
-    pickup.id,
-    scannedCount < pickup.parcels.length,
-  );
   const lockSeconds = useSecondsUntil(lockedUntil);
+  const riderCode = useRiderCode(pickup.id, {
+    allowUnscanned: scannedCount < pickup.parcels.length,
+    isLocked: lockSeconds > 0,
+  });
 
   if (riderCode.result) {
     return <HandedOffStep result={riderCode.result} />;

@@ -30,6 +30,7 @@ export function HomeBalance(): ReactNode {
         </Text>
       </BalanceHeadline>
       <Touchable
+        aria-label={t('wallet.title')}
         hitSlop={spacing.xs}
         style={styles.walletButton}
         onPress={() => navigation.navigate('Station', {screen: 'Wallet'})}>
