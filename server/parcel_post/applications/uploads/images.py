@@ -1,4 +1,5 @@
 import io
+import struct
 from typing import IO
 
 from PIL import Image, ImageOps
@@ -11,13 +12,23 @@ MAX_STORED_BYTES = 5 * 1024 * 1024
 # Limits the memory of a decoded image to 64 MB. JPEG is measured after its decoder's downscaling.
 MAX_DECODED_PIXELS = 16_000_000
 JPEG_QUALITY = 85
+# Pillow has no common exception class for a damaged image or damaged EXIF data.
+DECODING_ERRORS = (
+    Image.DecompressionBombError,
+    IndexError,
+    OSError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
 
 
 def convert_to_stored_image(source: IO[bytes]) -> bytes:
     """Return `source` as an upright JPEG of at most MAX_WIDTH pixels, without metadata."""
     try:
         image = _decode_image(source)
-    except (Image.DecompressionBombError, OSError, SyntaxError, ValueError):
+    except DECODING_ERRORS:
         raise InvalidFileError("This photo cannot be read. Use a JPEG or PNG photo.") from None
 
     image.thumbnail((MAX_WIDTH, MAX_HEIGHT))

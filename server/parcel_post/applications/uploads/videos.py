@@ -19,16 +19,23 @@ def measure_video(source: IO[bytes]) -> int:
             duration_seconds = container.duration / av.time_base
             if duration_seconds >= DURATION_LIMIT_SECONDS:
                 raise VideoTooLongError
-            if _is_truncated(container):
-                raise InvalidFileError(UNREADABLE_MESSAGE)
+            _check_packets(container)
     except av.FFmpegError:
         raise InvalidFileError(UNREADABLE_MESSAGE) from None
     return round(duration_seconds)
 
 
-def _is_truncated(container: InputContainer) -> bool:
+def _check_packets(container: InputContainer) -> None:
+    """Refuse a video that is truncated, or whose frames run past the limit despite its header."""
     stream = container.streams.video[0]
-    packets = container.demux(stream)
-    intact_packet_count = sum(packet.size > 0 and not packet.is_corrupt for packet in packets)
+    intact_packet_count = 0
+    for packet in container.demux(stream):
+        if packet.pts is None or packet.is_corrupt:
+            continue
+        elapsed_seconds = (packet.pts - (stream.start_time or 0)) * packet.time_base
+        if not packet.is_discard and elapsed_seconds >= DURATION_LIMIT_SECONDS:
+            raise VideoTooLongError
+        intact_packet_count += 1
     # The index omits frames that a trimmed video's edit list skips; `stream.frames` counts them.
-    return intact_packet_count < max(len(stream.index_entries), 1)
+    if intact_packet_count < max(len(stream.index_entries), 1):
+        raise InvalidFileError(UNREADABLE_MESSAGE)
