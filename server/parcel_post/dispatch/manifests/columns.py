@@ -10,13 +10,14 @@ HEADINGS_BY_FIELD = {
     "recipient_phone": ["Recipient phone"],
     "weight_kg": ["Weight (kg)", "Weight"],
     "size_band": ["Size", "Size band"],
-    "declared_value": ["Declared value (NGN)", "Declared value"],
+    "declared_value": ["Declared value (NGN)", "Declared value (₦)", "Declared value"],
     "contents": ["Contents"],
 }
 
 
 def _normalize_heading(heading: str) -> str:
-    return "".join(split_words(heading))
+    # split_words drops "$", so a column in dollars would be read as naira.
+    return "".join(split_words(heading.replace("$", "USD")))
 
 
 FIELD_BY_NORMALIZED_HEADING = {

@@ -3,6 +3,7 @@
 import csv
 import io
 import zipfile
+import zlib
 from collections.abc import Iterator
 from xml.etree.ElementTree import ParseError
 
@@ -14,6 +15,18 @@ MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_UNPACKED_XLSX_BYTES = 25 * 1024 * 1024
 MAX_XLSX_COLUMN_COUNT = 60
 CSV_DELIMITERS = ",;\t|"
+# openpyxl passes on whatever its ZIP and XML parsers raise for a damaged file.
+XLSX_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    EOFError,
+    LookupError,
+    OSError,
+    ParseError,
+    RuntimeError,
+    TypeError,
+    ValueError,
+)
 
 # The non-empty rows of a sheet, by their 1-based row number.
 Table = dict[int, list[str]]
@@ -60,12 +73,12 @@ def _read_xlsx(content: bytes) -> Iterator[Table]:
                 for row_number, row in enumerate(rows, start=1)
                 if any(row) and any(cells := [_format_cell(value) for value in row])
             }
-    except (zipfile.BadZipFile, KeyError, OSError, ParseError, ValueError):
+    except XLSX_ERRORS:
         raise InvalidInputError("The file is not a readable XLSX workbook.") from None
 
 
 def _format_cell(value: object) -> str:
-    if isinstance(value, float):
-        # Spreadsheets keep 15 significant digits; the rest is binary rounding error.
+    if type(value) in (int, float):
+        # Spreadsheets keep 15 significant digits; a longer number is already rounded.
         return f"{value:.15g}"
-    return "" if value is None else str(value).strip()
+    return "" if value is None else " ".join(str(value).split())

@@ -22,6 +22,13 @@ from parcel_post.parcels.models import SizeBand
 from parcel_post.stations.models import Station
 
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+# Text that a text column would accept, although it is not what the courier wrote.
+MESSAGE_BY_CORRUPTION_PATTERN = {
+    re.compile(r"[\r\n]"): "This cell has a line break. Remove it, or close its quotes.",
+    re.compile(r"[\x00-\x08\x0e-\x1f]"): "This cell has a control character. Type it again.",
+    re.compile(r"^#(N/A|NAME\?|[A-Z/0]+!)$"): "A formula failed in this cell. Type the value.",
+    re.compile(r"^\d{4}-\d\d-\d\d 00:00:00$"): "This became a date. Format the column as text.",
+}
 
 
 class CellError(NamedTuple):
@@ -59,9 +66,10 @@ class CellParser:
     def parse_cell(self, field_name: str, text: str) -> object:
         if not text:
             raise ValidationError("This cell is empty.")
-        if "\n" in text or "\r" in text:
-            raise ValidationError("This cell has a line break. Remove it, or close its quotes.")
-        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        for pattern, message in MESSAGE_BY_CORRUPTION_PATTERN.items():
+            if pattern.search(text):
+                raise ValidationError(message)
+        if field_name != "weight_kg" and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
             raise ValidationError("A spreadsheet rounded this number. Format the column as text.")
         return self.fields[field_name].run_validation(self._convert_text(field_name, text))
 
@@ -111,6 +119,10 @@ def validate_manifest(*, courier: Courier, rows: Sequence[ManifestRow]) -> Manif
 def _parse_row(
     row: ManifestRow, parser: CellParser, report: ManifestReport
 ) -> InboundFields | None:
+    if sum(map(bool, row.text_by_field.values())) <= len(row.text_by_field) / 2:
+        message = "Most of this row is empty. Complete it, or remove it if it is a total or a note."
+        report.add_error(row, "external_reference", message)
+        return None
     item: InboundFields = {}
     for field_name, text in row.text_by_field.items():
         try:
