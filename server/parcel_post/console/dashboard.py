@@ -14,6 +14,6 @@ def add_work_queues(request: HttpRequest, context: dict[str, Any]) -> dict[str, 
             "url": f"{get_list_url(model_label)}?queue=open",
         }
         for model_label, queue in WORK_QUEUES_BY_MODEL.items()
-        if can_view_model(request, model_label)
+        if can_view_model(request, queue.action_model_label or model_label)
     ]
     return context | {"title": "Needs attention", "work_queues": work_queues}

@@ -18,6 +18,8 @@ from parcel_post.wallet.models import Withdrawal, WithdrawalState
 class WorkQueue(NamedTuple):
     title: str
     get_rows: Callable[[], QuerySet[Any]]
+    # The model on whose page the work is done, if it is not the model of the rows.
+    action_model_label: str | None = None
 
 
 WORK_QUEUES_BY_MODEL = {
@@ -25,7 +27,7 @@ WORK_QUEUES_BY_MODEL = {
         "Applications to review", lambda: Application.objects.filter(status__in=PENDING_STATUSES)
     ),
     "stations.station": WorkQueue(
-        "Stations with no rider", dispatch_selectors.get_stations_without_rider
+        "Stations with no rider", dispatch_selectors.get_stations_without_rider, "dispatch.rider"
     ),
     "parcels.pickup": WorkQueue("Overdue pickups", dispatch_selectors.get_overdue_pickups),
     "parcels.parcel": WorkQueue(

@@ -14,6 +14,20 @@ from parcel_post.parcels.models import InboundParcel
 from parcel_post.parcels.tracking_codes import clean_tracking_code
 
 
+class ArrivalFilter(admin.SimpleListFilter):
+    title = parameter_name = "arrival"
+
+    def lookups(self, request: HttpRequest, model_admin: object) -> list[tuple[str, str]]:
+        return [("expected", "Expected"), ("received", "Received")]
+
+    def queryset(
+        self, request: HttpRequest, queryset: QuerySet[InboundParcel]
+    ) -> QuerySet[InboundParcel]:
+        if self.value() is None:
+            return queryset
+        return queryset.filter(received_at__isnull=self.value() == "expected")
+
+
 @admin.register(InboundParcel)
 class InboundParcelAdmin(ReadOnlyAdmin):
     list_display = [
@@ -24,7 +38,7 @@ class InboundParcelAdmin(ReadOnlyAdmin):
         "external_reference",
         "received_at",
     ]
-    list_filter = [("received_at", admin.EmptyFieldListFilter), "courier", "created_at"]
+    list_filter = [ArrivalFilter, "courier", "created_at"]
     list_select_related: list[str] = []
     search_fields = ["tracking_code"]
     search_help_text = "Tracking code or reference"
@@ -32,6 +46,9 @@ class InboundParcelAdmin(ReadOnlyAdmin):
     sortable_by: list[str] = []
     paginator = InfinitePaginator
     show_full_result_count = False
+    # Labels print one page of the list at a time, never the whole table.
+    list_disable_select_all = True
+    list_per_page = 200
     fields = [
         ("tracking_code", "station"),
         ("courier", "external_reference"),

@@ -1,6 +1,7 @@
 /* The theme ships only the utility classes that it uses, so our pages have their own. */
 :root {
   --panel-border: var(--color-base-200);
+  --heading: var(--color-base-900);
   --surface: #fff;
   --success: #0b6b51;
   --info: #1a56a8;
@@ -8,8 +9,11 @@
   --warning: #8a5200;
   --warning-container: #fff1d4;
 }
-.dark {
+html.dark {
+  /* The theme draws links in this shade, which is too dim on a dark surface. */
+  --color-primary-500: var(--color-primary-400);
   --panel-border: var(--color-base-800);
+  --heading: var(--color-base-100);
   --surface: var(--color-base-900);
   --success: #52d1a5;
   --info: #9cc3ff;
@@ -25,6 +29,7 @@
 }
 .panel h2 {
   margin-bottom: 12px;
+  color: var(--heading);
   font-size: 15px;
   font-weight: 600;
 }
@@ -114,15 +119,16 @@
   color: var(--danger);
 }
 .empty-list {
-  margin-top: 16px;
   padding: 64px 16px;
+  border-radius: 0 0 var(--border-radius) var(--border-radius);
   text-align: center;
 }
 .login #page {
-  background: var(--color-primary-800);
+  background: color-mix(in srgb, var(--color-primary-600) 14%, var(--surface));
 }
 .login-card {
   padding: 32px;
+  border: 1px solid var(--panel-border);
   border-radius: 24px;
   background: var(--surface);
 }
@@ -136,6 +142,22 @@
 #result_list .field-scanned_text,
 .notice {
   overflow-wrap: anywhere;
+}
+#changelist-actions > div {
+  background: var(--color-primary-600);
+}
+@media (width < 1024px) {
+  /* The theme's fixed cell height clips wrapped text. */
+  #result_list :is(th, td) {
+    height: auto;
+    min-height: 45px;
+  }
+}
+@media (width >= 1024px) {
+  /* The theme's history page repeats the column heading in each cell. */
+  [data-label]::before {
+    display: none;
+  }
 }
 .data-table {
   padding: 0;

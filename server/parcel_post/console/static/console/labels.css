@@ -1,6 +1,6 @@
-/* A 58 mm roll prints 48 mm wide. */
+/* A 58 mm roll prints 48 mm wide. The height fits the longest names, address and reference. */
 @page {
-  size: 58mm 120mm;
+  size: 58mm 140mm;
   margin: 5mm;
 }
 * {
