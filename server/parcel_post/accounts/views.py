@@ -16,7 +16,7 @@ from parcel_post.accounts.serializers import (
 )
 from parcel_post.core.errors import RateLimitError
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.core.views import PublicView
 
 
@@ -47,7 +47,7 @@ class VerifyCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """Exchange a sign-in code for a session token."""
         session = services.sign_in(**parse_input(SignInSerializer, request.data))
-        return Response(SessionSerializer(session).data)
+        return Response(serialize_item(SessionSerializer, session))
 
 
 class SignOutView(APIView):

@@ -1,5 +1,6 @@
 """Serializer fields and helpers that several apps share."""
 
+import functools
 import re
 from collections.abc import Iterable
 from typing import Any, TypeVar
@@ -15,16 +16,30 @@ T = TypeVar("T")
 
 def parse_input(serializer_type: type[serializers.Serializer[Any]], data: object) -> dict[str, Any]:
     """Validate a request body or query string, and return the validated values."""
-    serializer = serializer_type(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    if data is None:
+        raise serializers.ValidationError("No data provided")
+    return dict(_get_shared_serializer(serializer_type).run_validation(data))
+
+
+def serialize_item(serializer_type: type[serializers.Serializer[T]], item: T) -> dict[str, Any]:
+    return _get_shared_serializer(serializer_type).to_representation(item)
 
 
 def serialize_list(
-    serializer_type: type[serializers.BaseSerializer[T]], items: Iterable[T]
-) -> list[Any]:
-    serializer = serializer_type()
-    return [serializer.to_representation(item) for item in items]
+    serializer_type: type[serializers.Serializer[T]], items: Iterable[T]
+) -> list[dict[str, Any]]:
+    return [serialize_item(serializer_type, item) for item in items]
+
+
+@functools.cache
+def _get_shared_serializer(
+    serializer_type: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Return one instance per type, because each instance builds all of its fields again.
+
+    Threads share the instance, so a serializer must keep no per-request state on `self`.
+    """
+    return serializer_type()
 
 
 class PeriodQuerySerializer(serializers.Serializer[Any]):

@@ -32,8 +32,17 @@ STATUSES_BY_TAB: dict[str, list[ParcelStatus]] = {
 
 
 def get_parcel(*, station: Station, parcel_id: UUID) -> Parcel:
+    return _get_parcel_by_id(station.parcels.all(), parcel_id)
+
+
+def get_parcel_with_earning(*, station: Station, parcel_id: UUID) -> Parcel:
+    """For reads only: a transition does not update the loaded earning."""
+    return _get_parcel_by_id(station.parcels.select_related("earning"), parcel_id)
+
+
+def _get_parcel_by_id(parcels: QuerySet[Parcel], parcel_id: UUID) -> Parcel:
     try:
-        return station.parcels.get(pk=parcel_id)
+        return parcels.get(pk=parcel_id)
     except Parcel.DoesNotExist:
         raise ParcelNotFoundError from None
 

@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from parcel_post.core.openapi import describe_errors
 from parcel_post.core.pagination import NewestFirstPagination
-from parcel_post.core.serializers import PeriodQuerySerializer, parse_input
+from parcel_post.core.serializers import PeriodQuerySerializer, parse_input, serialize_item
 from parcel_post.parcels import selectors
 from parcel_post.parcels.errors import ParcelNotFoundError
 from parcel_post.parcels.models import Parcel
@@ -53,7 +53,7 @@ class ParcelCountsView(APIView):
         counts = selectors.count_parcels_by_tab(
             station=get_station(request), **parse_input(PeriodQuerySerializer, request.query_params)
         )
-        return Response(ParcelCountsSerializer(counts).data)
+        return Response(serialize_item(ParcelCountsSerializer, counts))
 
 
 class ParcelDetailView(APIView):
@@ -63,8 +63,8 @@ class ParcelDetailView(APIView):
     )
     def get(self, request: Request, id: UUID) -> Response:
         """Return a parcel with its timeline and earning."""
-        parcel = selectors.get_parcel(station=get_station(request), parcel_id=id)
-        return Response(ParcelSerializer(parcel).data)
+        parcel = selectors.get_parcel_with_earning(station=get_station(request), parcel_id=id)
+        return Response(serialize_item(ParcelSerializer, parcel))
 
 
 class SenderView(APIView):

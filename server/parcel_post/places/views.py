@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input, serialize_list
+from parcel_post.core.serializers import parse_input, serialize_item, serialize_list
 from parcel_post.places import selectors
 from parcel_post.places.errors import NoPlaceNearbyError
 from parcel_post.places.serializers import (
@@ -43,4 +43,4 @@ class NearestPlaceView(APIView):
         place = selectors.find_nearest_place(**position)
         if place is None:
             raise NoPlaceNearbyError
-        return Response(PlaceSerializer(place).data)
+        return Response(serialize_item(PlaceSerializer, place))

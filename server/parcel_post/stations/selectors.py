@@ -1,9 +1,16 @@
+from uuid import UUID
+
 from django.db.models import Q
 
+from parcel_post.accounts.models import User
 from parcel_post.notifications.sms_text import shorten_address, shorten_name
 from parcel_post.stations.models import Station
 
 MAX_SUGGESTION_COUNT = 3
+
+
+def get_user_with_station(*, user_id: UUID) -> User:
+    return User.objects.select_related("station").get(pk=user_id)
 
 
 def suggest_partner_stations(*, station: Station, text: str) -> list[Station]:

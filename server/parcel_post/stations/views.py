@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from parcel_post.accounts.authentication import get_user
-from parcel_post.core.serializers import parse_input, serialize_list
+from parcel_post.core.serializers import parse_input, serialize_item, serialize_list
 from parcel_post.places.serializers import SuggestionQuerySerializer
 from parcel_post.stations import selectors, services
 from parcel_post.stations.opening_hours import OpeningHoursSerializer
@@ -23,7 +23,8 @@ class ProfileView(APIView):
     @extend_schema(operation_id="getProfile", responses=ProfileSerializer)
     def get(self, request: Request) -> Response:
         """Return the signed-in user, and their station once it is approved."""
-        return Response(ProfileSerializer(get_user(request)).data)
+        user = selectors.get_user_with_station(user_id=get_user(request).pk)
+        return Response(serialize_item(ProfileSerializer, user))
 
 
 class OpeningHoursView(APIView):
@@ -38,7 +39,7 @@ class OpeningHoursView(APIView):
             station_id=get_station(request).pk,
             opening_hours=parse_input(OpeningHoursSerializer, request.data),
         )
-        return Response(StationSerializer(station).data)
+        return Response(serialize_item(StationSerializer, station))
 
 
 class PartnerStationSuggestionsView(APIView):

@@ -9,7 +9,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from parcel_post.core.pagination import NewestFirstPagination
-from parcel_post.core.serializers import PeriodQuerySerializer, parse_input, serialize_list
+from parcel_post.core.serializers import (
+    PeriodQuerySerializer,
+    parse_input,
+    serialize_item,
+    serialize_list,
+)
 from parcel_post.stations.permissions import get_station
 from parcel_post.wallet import selectors
 from parcel_post.wallet.earning_chart import get_earning_bars
@@ -27,7 +32,7 @@ class WalletView(APIView):
             "minimum_withdrawal": settings.MINIMUM_WITHDRAWAL_AMOUNT,
             "open_withdrawal": selectors.find_open_withdrawal(station=station),
         }
-        return Response(WalletSerializer(wallet).data)
+        return Response(serialize_item(WalletSerializer, wallet))
 
 
 @extend_schema_view(

@@ -7,7 +7,7 @@ from rest_framework.views import APIView
 
 from parcel_post.accounts.authentication import get_user
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.parcels import errors
 from parcel_post.parcels.booking import services
 from parcel_post.parcels.booking.serializers import (
@@ -31,7 +31,7 @@ class QuoteView(APIView):
         quote = services.create_quote(
             station_id=get_station(request).pk, **parse_input(NewQuoteSerializer, request.data)
         )
-        return Response(QuoteSerializer(quote).data, status=201)
+        return Response(serialize_item(QuoteSerializer, quote), status=201)
 
 
 class ParcelListAndBookingView(ParcelListView):
@@ -54,7 +54,7 @@ class ParcelListAndBookingView(ParcelListView):
             actor=get_user(request),
             **parse_input(BookingSerializer, request.data),
         )
-        return Response(ParcelSerializer(parcel).data, status=201)
+        return Response(serialize_item(ParcelSerializer, parcel), status=201)
 
 
 class CancelParcelView(APIView):
@@ -71,4 +71,4 @@ class CancelParcelView(APIView):
         parcel = services.cancel_parcel(
             station_id=get_station(request).pk, actor=get_user(request), parcel_id=id
         )
-        return Response(ParcelSerializer(parcel).data)
+        return Response(serialize_item(ParcelSerializer, parcel))

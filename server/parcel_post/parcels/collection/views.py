@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from parcel_post.accounts.authentication import get_user
 from parcel_post.core.errors import RateLimitError, WrongCodeError
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.parcels.collection import services
 from parcel_post.parcels.collection.serializers import CollectionSerializer, ResendCodeSerializer
 from parcel_post.parcels.errors import CodeLockedError, ParcelNotFoundError, ParcelNotWaitingError
@@ -36,7 +36,7 @@ class CollectView(APIView):
             parcel_id=body["parcel_id"],
             code=body["code"],
         )
-        return Response(ParcelSerializer(parcel).data)
+        return Response(serialize_item(ParcelSerializer, parcel))
 
 
 class ResendCodeView(APIView):

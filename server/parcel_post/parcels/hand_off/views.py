@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from parcel_post.accounts.authentication import get_user
 from parcel_post.core.errors import WrongCodeError
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.parcels import errors
 from parcel_post.parcels.hand_off import selectors, services
 from parcel_post.parcels.hand_off.serializers import (
@@ -29,7 +29,7 @@ class CurrentPickupView(APIView):
     def get(self, request: Request) -> Response:
         """Return the station's open pickup with its parcels."""
         pickup = selectors.get_open_pickup(station=get_station(request))
-        return Response(PickupSerializer(pickup).data)
+        return Response(serialize_item(PickupSerializer, pickup))
 
 
 class ScanParcelView(APIView):
@@ -54,7 +54,7 @@ class ScanParcelView(APIView):
             is_scanned=self.is_scanned,
             **parse_input(ScanSerializer, request.data),
         )
-        return Response(PickupParcelSerializer(parcel).data)
+        return Response(serialize_item(PickupParcelSerializer, parcel))
 
 
 @extend_schema_view(
@@ -90,4 +90,4 @@ class FinishPickupView(APIView):
             pickup_id=id,
             **parse_input(FinishPickupSerializer, request.data),
         )
-        return Response(FinishedPickupSerializer(pickup).data)
+        return Response(serialize_item(FinishedPickupSerializer, pickup))

@@ -5,7 +5,7 @@ from rest_framework.views import APIView
 
 from parcel_post.accounts.authentication import get_user
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.parcels import errors
 from parcel_post.parcels.receiving import services
 from parcel_post.parcels.receiving.serializers import (
@@ -39,7 +39,7 @@ class ReceiveScanView(APIView):
             actor=get_user(request),
             **parse_input(ReceiveScanSerializer, request.data),
         )
-        return Response(ReceiveResultSerializer(result).data)
+        return Response(serialize_item(ReceiveResultSerializer, result))
 
 
 class UnknownParcelReportView(APIView):

@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from parcel_post.core.openapi import describe_errors
 from parcel_post.core.pagination import NewestFirstPagination
-from parcel_post.core.serializers import parse_input, serialize_list
+from parcel_post.core.serializers import parse_input, serialize_item, serialize_list
 from parcel_post.parcels import errors
 from parcel_post.parcels.models import Parcel
 from parcel_post.parcels.serializers import (
@@ -43,7 +43,7 @@ class ShelfListView(APIView):
         shelf = services.create_shelf(
             station_id=get_station(request).pk, **parse_input(ShelfSerializer, request.data)
         )
-        return Response(ShelfSerializer(shelf).data, status=201)
+        return Response(serialize_item(ShelfSerializer, shelf), status=201)
 
 
 class ParcelShelfView(APIView):
@@ -64,7 +64,7 @@ class ParcelShelfView(APIView):
             parcel_id=id,
             **parse_input(ShelfSerializer, request.data),
         )
-        return Response(ParcelSerializer(parcel).data)
+        return Response(serialize_item(ParcelSerializer, parcel))
 
 
 class OldestFirstPagination(NewestFirstPagination):

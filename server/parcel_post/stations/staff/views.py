@@ -9,7 +9,7 @@ from parcel_post.accounts.one_time_codes import VERIFICATION_ERRORS
 from parcel_post.accounts.serializers import CodeCooldownSerializer, UserSerializer
 from parcel_post.core.errors import RateLimitError
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input, serialize_list
+from parcel_post.core.serializers import parse_input, serialize_item, serialize_list
 from parcel_post.stations.errors import StaffNotFoundError, StaffUnavailableError
 from parcel_post.stations.permissions import IsStationOwnerOrReadOnly, get_station
 from parcel_post.stations.staff import services
@@ -38,7 +38,7 @@ class StaffListView(APIView):
         member = services.add_staff_member(
             station_id=get_station(request).pk, **parse_input(StaffMemberSerializer, request.data)
         )
-        return Response(UserSerializer(member).data, status=201)
+        return Response(serialize_item(UserSerializer, member), status=201)
 
 
 class StaffCodeView(APIView):

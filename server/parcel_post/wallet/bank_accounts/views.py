@@ -8,7 +8,7 @@ from parcel_post.accounts.one_time_codes import VERIFICATION_ERRORS
 from parcel_post.accounts.serializers import CodeCooldownSerializer
 from parcel_post.core.errors import RateLimitError
 from parcel_post.core.openapi import describe_errors
-from parcel_post.core.serializers import parse_input, serialize_list
+from parcel_post.core.serializers import parse_input, serialize_item, serialize_list
 from parcel_post.stations.permissions import IsStationOwnerOrReadOnly, get_station
 from parcel_post.wallet.bank_accounts import selectors, services
 from parcel_post.wallet.bank_accounts.banks import get_banks_by_code
@@ -40,7 +40,7 @@ class BankAccountView(APIView):
         account = selectors.find_current_account(station_id=get_station(request).pk)
         if account is None:
             raise BankAccountNotFoundError
-        return Response(BankAccountSerializer(account).data)
+        return Response(serialize_item(BankAccountSerializer, account))
 
     @extend_schema(
         operation_id="changeBankAccount",
@@ -54,7 +54,7 @@ class BankAccountView(APIView):
             owner=get_user(request),
             **parse_input(BankAccountChangeSerializer, request.data),
         )
-        return Response(BankAccountSerializer(account).data)
+        return Response(serialize_item(BankAccountSerializer, account))
 
 
 class BankAccountCodeView(APIView):

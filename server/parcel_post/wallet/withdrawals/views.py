@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from parcel_post.accounts.authentication import get_user
 from parcel_post.core.openapi import describe_errors
 from parcel_post.core.pagination import NewestFirstPagination
-from parcel_post.core.serializers import parse_input
+from parcel_post.core.serializers import parse_input, serialize_item
 from parcel_post.stations.permissions import get_station
 from parcel_post.wallet import errors
 from parcel_post.wallet.models import Withdrawal
@@ -53,4 +53,4 @@ class WithdrawalListView(ListAPIView[Withdrawal]):
             actor=get_user(request),
             **parse_input(NewWithdrawalSerializer, request.data),
         )
-        return Response(WithdrawalSerializer(withdrawal).data, status=201)
+        return Response(serialize_item(WithdrawalSerializer, withdrawal), status=201)
