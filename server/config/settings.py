@@ -7,10 +7,15 @@ import environ
 
 from config.api_settings import REST_FRAMEWORK, SPECTACULAR_SETTINGS  # noqa: F401 (Django setting)
 from config.console_settings import UNFOLD  # noqa: F401 (Django setting)
+from config.environment_validation import validate_environment
 
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
+
+# Development and test settings extend this module, with local values.
+if env.str("DJANGO_SETTINGS_MODULE", default="") == __name__:
+    validate_environment(env.ENVIRON)
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -139,7 +144,7 @@ CSRF_COOKIE_SECURE = True
 # Files
 
 STATIC_URL = "/static/"
-STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
+STATIC_ROOT: Path | None = Path(env.str("STATIC_ROOT", default="") or BASE_DIR / "staticfiles")
 MEDIA_ROOT = env.str("MEDIA_ROOT")
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
 
@@ -149,7 +154,7 @@ vars().update(env.email("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 SMS_BACKEND = env.str("SMS_BACKEND", default="parcel_post.notifications.kannel.KannelSmsBackend")
-KANNEL_URL = env.str("KANNEL_URL")
+KANNEL_URL = env.str("KANNEL_URL", default="")
 SMS_SENDER = env.str("SMS_SENDER", default="ParcelPost")
 
 # Wallet
