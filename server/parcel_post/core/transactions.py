@@ -63,6 +63,6 @@ def run_after_commit(callback: Callable[[], object]) -> None:
         try:
             callback()
         except Exception as error:
-            logger.warning("After-commit callback failed: %r", error)
+            logger.warning("After-commit callback failed: %s: %s", type(error).__name__, error)
 
     transaction.on_commit(lambda: background_executor.submit(run_callback))

@@ -6,6 +6,7 @@ from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID
 
+import redis
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import models
@@ -63,6 +64,14 @@ def publish_access_change(*, user_id: UUID) -> None:
 
 
 def _publish_event(audience_id: UUID, event: dict[str, Any]) -> None:
-    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     group_name = get_group_name(audience_id)
-    run_after_commit(lambda: _event_loop_runner.run(channel_layer.group_send(group_name, event)))
+    run_after_commit(lambda: _event_loop_runner.run(_send_to_group(group_name, event)))
+
+
+async def _send_to_group(group_name: str, event: dict[str, Any]) -> None:
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+    try:
+        await channel_layer.group_send(group_name, event)
+    except redis.ConnectionError:
+        # After a Redis restart the pooled connection fails once, and the next send reconnects.
+        await channel_layer.group_send(group_name, event)

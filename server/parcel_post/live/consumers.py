@@ -41,7 +41,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
             await super().__call__(scope, receive, send)
         except RedisError as error:
             # Channels subscribes to Redis before it calls `connect`.
-            logger.warning("Socket refused: %r", error)
+            logger.warning("Socket refused: %s", error)
             await send(
                 {"type": "websocket.close", "code": CLOSE_CODE_TRY_AGAIN_LATER, "reason": None}
             )
@@ -101,7 +101,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
             else:
                 await self._close_once(CLOSE_CODE_UNAUTHORIZED)
         except (InterfaceError, OperationalError, RedisError) as error:
-            logger.warning("Socket closed: %r", error)
+            logger.warning("Socket closed: %s", error)
             await self._close_once(CLOSE_CODE_TRY_AGAIN_LATER)
 
     async def _set_groups(self, group_names: frozenset[str]) -> None:

@@ -1,0 +1,91 @@
+"""uvicorn and Celery under production settings, on the test database and a private Redis."""
+
+import os
+import sys
+from urllib.parse import quote
+
+import httpx
+import pytest
+from django.db import connection
+
+from parcel_post.accounts.services import create_session
+from tests.clients import connect_socket_client
+from tests.faults.processes import HOST, POLL_TIMEOUT_SECONDS, ChildProcess, find_free_port
+from tests.faults.servers import FakeSmsGateway, TcpProxy
+
+
+@pytest.fixture
+def redis_server(tmp_path):
+    port = find_free_port()
+    command = ["redis-server", "--bind", HOST, "--port", str(port), "--dir", tmp_path]
+    with ChildProcess(command, log_path=tmp_path / "redis.log", port=port) as process:
+        yield process
+
+
+@pytest.fixture
+def database_proxy(transactional_db):
+    database = connection.settings_dict
+    with TcpProxy((database["HOST"], database["PORT"] or 3306)) as proxy:
+        yield proxy
+
+
+@pytest.fixture
+def sms_gateway():
+    with FakeSmsGateway() as gateway:
+        yield gateway
+
+
+@pytest.fixture
+def environment(redis_server, database_proxy, sms_gateway, settings):
+    database = connection.settings_dict
+    user_info = f"{quote(database['USER'], safe='')}:{quote(database['PASSWORD'], safe='')}"
+    return os.environ | {
+        "DJANGO_SETTINGS_MODULE": "config.settings",
+        "DATABASE_URL": f"mysql://{user_info}@{HOST}:{database_proxy.port}/{database['NAME']}",
+        "REDIS_URL": f"redis://{HOST}:{redis_server.port}/0",
+        "KANNEL_URL": f"http://app:password@{HOST}:{sms_gateway.port}/cgi-bin/sendsms",
+        "PUBLIC_URL": f"https://{HOST}",
+        "MEDIA_ROOT": str(settings.MEDIA_ROOT),
+        "no_proxy": HOST,
+    }
+
+
+@pytest.fixture
+def web_server(environment, tmp_path):
+    port = find_free_port()
+    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--port", str(port)]
+    log_path = tmp_path / "web.log"
+    with ChildProcess(command, log_path=log_path, environment=environment, port=port) as process:
+        yield process
+
+
+@pytest.fixture
+def worker(environment, tmp_path):
+    arguments = "-m celery --app config worker --pool solo --beat --loglevel info --without-mingle"
+    command = [sys.executable, *arguments.split(), "--schedule", tmp_path / "schedule"]
+    log_path = tmp_path / "worker.log"
+    with ChildProcess(command, log_path=log_path, environment=environment) as process:
+        yield process
+
+
+@pytest.fixture
+def token(transactional_db, owner):
+    return create_session(user=owner).token
+
+
+@pytest.fixture
+def http_client(web_server, token):
+    with httpx.Client(
+        base_url=f"http://{HOST}:{web_server.port}",
+        headers={"Authorization": f"Token {token}", "X-Forwarded-Proto": "https"},
+        timeout=POLL_TIMEOUT_SECONDS,
+        trust_env=False,
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+def socket_client(web_server, token):
+    with connect_socket_client(web_server.port) as client:
+        client.authenticate(token)
+        yield client
