@@ -3300,6 +3300,7 @@ components:
     SocketMessage:
       type: object
       description: A message from /ws/updates. Only an `update` has the other fields.
+        `ready` follows authentication, and repeats when updates may have been lost.
       required:
       - type
       properties:

@@ -42,4 +42,4 @@ def handle_server_error(request: HttpRequest) -> HttpResponse:
 
 
 def _is_browser_request(request: HttpRequest) -> bool:
-    return request.get_preferred_type(["application/json", "text/html"]) == "text/html"
+    return "text/html" in request.headers.get("Accept", "")

@@ -21,7 +21,10 @@ def add_socket_messages(result: dict[str, Any], **kwargs: object) -> dict[str, A
         },
         "SocketMessage": {
             "type": "object",
-            "description": "A message from /ws/updates. Only an `update` has the other fields.",
+            "description": (
+                "A message from /ws/updates. Only an `update` has the other fields. "
+                "`ready` follows authentication, and repeats when updates may have been lost."
+            ),
             "required": ["type"],
             "properties": {
                 "type": {"type": "string", "enum": ["ready", "heartbeat", "update"]},
