@@ -121,6 +121,7 @@ html.dark {
 .empty-list {
   padding: 64px 16px;
   border-radius: 0 0 var(--border-radius) var(--border-radius);
+  background: var(--surface);
   text-align: center;
 }
 .login #page {
