@@ -79,7 +79,7 @@ def build_search_condition(search_text: str) -> Q:
         return exact_condition
     digits = re.sub(r"[\s-]", "", search_text)
     if re.fullmatch(r"[0-9]{4}", digits):
-        return Q(recipient_phone_suffix=digits)
+        return Q(recipient_phone_suffix=digits) | Q(recipient_phone__istartswith=digits)
     if re.fullmatch(r"[0-9]+", digits):
         return Q(recipient_phone__istartswith=digits)
     partial_code = clean_tracking_code(search_text)
