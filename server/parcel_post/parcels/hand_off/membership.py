@@ -7,13 +7,11 @@ from parcel_post.core.updates import Topic, publish_update
 from parcel_post.notifications.services import queue_message
 from parcel_post.notifications.sms_text import shorten_name
 from parcel_post.parcels.models import Parcel, ParcelStatus, Pickup, PickupStatus
-from parcel_post.parcels.shelves.selectors import IS_ON_SHELF
+from parcel_post.parcels.shelves.selectors import IS_IN_SHOP
 from parcel_post.parcels.transitions import transition_parcels
 from parcel_post.stations.models import Station
 
-NEEDS_PICKUP = Q(pickup=None) & (
-    Q(status=ParcelStatus.BOOKED) | (Q(status=ParcelStatus.RETURNED) & IS_ON_SHELF)
-)
+NEEDS_PICKUP = IS_IN_SHOP & Q(pickup=None, status__in=[ParcelStatus.BOOKED, ParcelStatus.RETURNED])
 
 
 def find_joinable_pickup(station: Station) -> Pickup | None:

@@ -28,6 +28,16 @@ class ParcelStatus(models.TextChoices):
 HAS_RECEIVE_STATUS = models.Q(
     status__in=[ParcelStatus.AT_STATION, ParcelStatus.COLLECTED, ParcelStatus.RETURNED]
 )
+# The other columns of a list row. An index that ends with them answers a list without the table.
+LIST_COLUMNS = [
+    "tracking_code",
+    "direction",
+    "recipient_name",
+    "recipient_phone",
+    "size_band",
+    "shelf",
+    "collect_by",
+]
 
 
 class Parcel(UuidModel, ShipmentDetails, CodeAttempts):
@@ -44,6 +54,13 @@ class Parcel(UuidModel, ShipmentDetails, CodeAttempts):
         expression=Right("recipient_phone", 4),
         output_field=models.CharField(max_length=4),
         db_persist=True,
+    )
+    # A column, because no index can serve this condition and the order of a list together.
+    is_in_shop = models.GeneratedField(
+        expression=models.Q(shelf__gt="")
+        | models.Q(status__in=[ParcelStatus.BOOKED, ParcelStatus.HANDED_OFF]),
+        output_field=models.BooleanField(),
+        db_persist=False,
     )
     created_by = models.ForeignKey(settings.AUTH_USER_MODEL, models.PROTECT, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
@@ -72,15 +89,24 @@ class Parcel(UuidModel, ShipmentDetails, CodeAttempts):
 
     class Meta:
         indexes = [
-            models.Index(fields=["station", "created_at", "status"], name="parcel_period"),
-            models.Index(fields=["station", "status", "created_at"], name="parcel_status"),
-            models.Index(fields=["station", "shelf"], name="parcel_shelf"),
+            models.Index(
+                fields=["station", "created_at", "status", *LIST_COLUMNS], name="parcel_period"
+            ),
+            models.Index(
+                fields=["station", "status", "created_at", *LIST_COLUMNS], name="parcel_status"
+            ),
+            models.Index(
+                fields=["is_in_shop", "station", "created_at", "shelf"], name="parcel_in_shop"
+            ),
+            models.Index(
+                fields=["direction", "station", "created_at", "price", "created_by"],
+                name="parcel_payments",
+            ),
             models.Index(fields=["station", "recipient_phone_suffix"], name="parcel_phone_suffix"),
             models.Index(fields=["recipient_phone", "station"], name="parcel_recipient"),
             models.Index(fields=["sender_phone", "station"], name="parcel_sender"),
             models.Index(fields=["station", "recipient_name"], name="parcel_recipient_name"),
             models.Index(fields=["status", "updated_at"], name="parcel_status_change"),
-            models.Index(fields=["status", "collect_by"], name="parcel_return_due"),
             models.Index(fields=["created_at"], name="parcel_created"),
         ]
         constraints = [

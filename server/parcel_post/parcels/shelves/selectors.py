@@ -7,8 +7,7 @@ from parcel_post.parcels.errors import ShelfNotFoundError
 from parcel_post.parcels.models import Parcel, ParcelStatus
 from parcel_post.stations.models import Shelf, Station
 
-IS_ON_SHELF = Q(shelf__gt="")
-IS_IN_SHOP = IS_ON_SHELF | Q(status__in=[ParcelStatus.BOOKED, ParcelStatus.HANDED_OFF])
+IS_IN_SHOP = Q(is_in_shop=True)
 
 
 class ShelfUsage(NamedTuple):
@@ -24,7 +23,7 @@ def get_shelf(*, station: Station, label: str) -> Shelf:
 
 
 def list_shelves(*, station: Station) -> list[ShelfUsage]:
-    parcels = station.parcels.filter(IS_ON_SHELF)
+    parcels = station.parcels.filter(IS_IN_SHOP)
     count_by_label = dict(parcels.values_list("shelf").annotate(count=Count("*")))
     labels = sorted(station.shelves.values_list("label", flat=True), key=_pad_numbers)
     return [ShelfUsage(label, count_by_label.get(label, 0)) for label in labels]
@@ -32,9 +31,8 @@ def list_shelves(*, station: Station) -> list[ShelfUsage]:
 
 def filter_stored_parcels(*, station: Station, shelf_label: str = "") -> QuerySet[Parcel]:
     """Return the parcels on one shelf, or every parcel that is physically in the shop."""
-    if shelf_label:
-        return station.parcels.filter(shelf=shelf_label)
-    return station.parcels.filter(IS_IN_SHOP)
+    parcels = station.parcels.filter(IS_IN_SHOP)
+    return parcels.filter(shelf=shelf_label) if shelf_label else parcels
 
 
 def _pad_numbers(label: str) -> str:
