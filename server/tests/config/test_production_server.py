@@ -1,10 +1,11 @@
 """start-web.sh behind nginx.conf, under production settings."""
 
+import asyncio
 import json
 import re
 
 import pytest
-from websockets.sync.client import connect
+from websockets.asyncio.client import connect
 
 from benchmarks.deployment import find_free_port, run_nginx
 from benchmarks.workflows.videos import MEGABYTE, create_video
@@ -64,11 +65,12 @@ def test_first_superuser_signs_in_to_console(host, https_client):
     assert https_client.get("/console/").status_code == 200
 
 
-def test_websocket_is_upgraded(proxy, token):
-    with connect(proxy.socket_url, ssl=proxy.tls_context, proxy=None) as socket:
-        socket.send(json.dumps({"token": token}))
+async def test_websocket_is_upgraded(proxy, token):
+    async with connect(proxy.socket_url, ssl=proxy.tls_context, proxy=None) as socket:
+        await socket.send(json.dumps({"token": token}))
+        message = await asyncio.wait_for(socket.recv(), MESSAGE_TIMEOUT_SECONDS)
 
-        assert json.loads(socket.recv(MESSAGE_TIMEOUT_SECONDS))["type"] == "ready"
+    assert json.loads(message)["type"] == "ready"
 
 
 def test_video_at_size_limit_is_stored(upload_video):
