@@ -12,7 +12,7 @@ test('send', async ({app, station}) => {
   await captureScreen(app, 'send-1-people-invalid');
   await fillPeople(app);
   await captureScreen(app, 'send-1-suggestions');
-  await app.pressButton(/Kano Crescent, Wuse /);
+  await app.pressButton(/Kano Crescent, Wuse Abuja/);
   await captureScreen(app, 'send-1-people');
   await app.pressButton('Back');
   await captureScreen(app, 'send-1-discard');
