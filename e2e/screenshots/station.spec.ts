@@ -82,7 +82,18 @@ test('a new station', async ({app, station}) => {
   await captureScreen(app, 'staff-add');
 
   await app.open();
-  await app.pressButton('Wallet');
+  await app.pressButton(/^Onboarding/);
+  for (const [index, guide] of [
+    /Using the app/,
+    /Handling parcels/,
+    /Customer hand-off/,
+  ].entries()) {
+    await app.pressButton(guide);
+    await captureScreen(app, `guide-${index + 1}`);
+    await app.pressButton('Got it');
+  }
+
+  await app.openMenuItem('Wallet');
   await app.pressButton('Withdraw');
   await captureScreen(app, 'withdraw-no-account');
   await app.pressButton('Add bank account');

@@ -85,7 +85,7 @@ class CounterSimulation:
                 station_id=self.station.pk, name="Dayo Ojo", phone=STAFF_PHONE, code=staff_code
             )
         )
-        request_bank_account_code(owner=self.owner, account_number=ACCOUNT_NUMBER)
+        request_bank_account_code(owner=self.owner, bank_code="058", account_number=ACCOUNT_NUMBER)
         change_bank_account(
             station_id=self.station.pk,
             owner=self.owner,

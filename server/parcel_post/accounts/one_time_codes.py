@@ -22,13 +22,13 @@ def send_one_time_code(*, user: User, purpose: str, action_text: str) -> int:
     """Send `user` a code for `purpose`, and return the seconds until the next one can be sent.
 
     During the cooldown nothing is sent and the earlier code stays valid. `action_text` completes
-    "... is your Parcel Post code to".
+    "... is your Parcel Post code to". Purposes with the same text before ":" share a daily limit.
     """
     User.objects.select_for_update().get(pk=user.pk)
     device, _ = OneTimeCodeDevice.objects.get_or_create(user=user, name=purpose)
     if device.cooldown_ends_at <= timezone.now():
         consume_rate_limit(
-            key=f"one-time-code:{device.pk}",
+            key=f"one-time-code:{user.pk}:{purpose.partition(':')[0]}",
             limit=MAX_CODES_PER_DAY,
             duration=timedelta(days=1),
             message="Too many codes were sent today. Try again tomorrow.",

@@ -37,7 +37,8 @@ def record_code_attempt(*, target: CodeAttempts, code: str, digest: str) -> Serv
 
 
 def _create_lock_error(locked_until: datetime) -> CodeLockedError:
+    # Rounded up, so that the lock has ended at the minute that the message names.
+    retry_time = timezone.localtime(locked_until + timedelta(seconds=59))
     return CodeLockedError(
-        f"The wrong code was entered {MAX_CODE_ATTEMPTS} times. "
-        f"Try again at {timezone.localtime(locked_until):%H:%M}."
+        f"The wrong code was entered {MAX_CODE_ATTEMPTS} times. Try again at {retry_time:%H:%M}."
     )

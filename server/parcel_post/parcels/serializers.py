@@ -24,7 +24,7 @@ class ShipmentDetailsSerializer(serializers.Serializer[Any]):
         min_value=Decimal("0.001"),
         max_value=Decimal(MAX_WEIGHT_KG),
         error_messages=dict.fromkeys(
-            ["min_value", "max_value", "max_whole_digits"], WEIGHT_RANGE_MESSAGE
+            ["min_value", "max_value", "max_digits", "max_whole_digits"], WEIGHT_RANGE_MESSAGE
         ),
     )
     size_band = serializers.ChoiceField(

@@ -18,7 +18,7 @@ from parcel_post.places.states import STATES_BY_CODE, get_postal_name
 TOWNS_PATH = Path(__file__).parent / "data" / "geonames_towns.csv"
 
 # Electoral wards have names like "Ikoyi II", "Lekki/Ikate And Environs" and "Ward IV, N5A".
-WARD_SUFFIX_PATTERN = re.compile(r"(\s+(And Environs|Ward|[IVX]+|['\"]?[A-Z]['\"]?|\d+))+$")
+WARD_SUFFIX_PATTERN = re.compile(r"(\s+(And Environs|Ward|Phase|&|[IVX]+|['\"]?[A-Z]['\"]?|\d+))+$")
 UNNAMED_WARD_PATTERN = re.compile(r"^Ward\b|\d|^.{0,2}$")
 
 
@@ -52,6 +52,12 @@ def get_localities() -> list[Locality]:
     for locality in [*_read_states(), *_read_towns(), *_read_lgas(), *_read_wards()]:
         localities.setdefault((locality.search_key, locality.state_code), locality)
     return sorted(localities.values(), key=attrgetter("search_key"))
+
+
+@functools.cache
+def get_towns_and_lgas() -> list[Locality]:
+    """Return every town and LGA, including those that share their state's name."""
+    return [*_read_towns(), *_read_lgas()]
 
 
 def find_localities(prefix: str) -> list[Locality]:

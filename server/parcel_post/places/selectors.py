@@ -4,7 +4,12 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from parcel_post.core.text import split_words
-from parcel_post.places.localities import Locality, LocalityKind, find_localities, get_localities
+from parcel_post.places.localities import (
+    Locality,
+    LocalityKind,
+    find_localities,
+    get_towns_and_lgas,
+)
 from parcel_post.places.states import get_postal_name
 
 MAX_SUGGESTION_COUNT = 5
@@ -15,7 +20,17 @@ MAX_NEAREST_DEGREES = 1.0
 # Lagos and Abuja receive most parcels, so their localities precede namesakes elsewhere.
 BUSIEST_STATE_CODES = ["LA", "FC"]
 
-COUNTRY_SUFFIX_PATTERN = re.compile(r"([\s,]+(state|fct))?([\s,]+nigeria)?[\s,.]*$", re.IGNORECASE)
+COUNTRY_SUFFIX_PATTERN = re.compile(
+    r"([\s,]+(state|f\.?c\.?t\.?))?([\s,]+\d{6})?([\s,]+nigeria)?[\s,.]*$", re.IGNORECASE
+)
+DISTRICT_NUMBER_PATTERN = re.compile(r"(\s(phase|zone))?\s(\d{1,2}|ii|iii)$", re.IGNORECASE)
+NAME_BY_SPELLING_PATTERN = {
+    r"cross rivers": "Cross River",
+    r"nassarawa state": "Nasarawa",
+    r"portharcourt|\bp\.?h\.?$": "Port Harcourt",
+    r"\bv[./]i\b\.?": "Victoria Island",
+    r"\s*-\s*(lagos|abuja)\b(?=[\s,.]*($|state|nigeria))": r", \1",
+}
 WORD_PATTERN = re.compile(r"[^\s,]+")
 
 
@@ -23,10 +38,11 @@ WORD_PATTERN = re.compile(r"[^\s,]+")
 class Place:
     street: str
     locality: Locality
+    district_number: str = ""
 
     @property
     def title(self) -> str:
-        return _join_parts(self.street, self.locality.name)
+        return _join_parts(self.street, self.locality.name + self.district_number)
 
     @property
     def region(self) -> str:
@@ -34,13 +50,15 @@ class Place:
 
     @property
     def address(self) -> str:
-        if self.locality.kind == LocalityKind.STATE:
+        if self.locality.name == get_postal_name(self.locality.state_code):
             return self.title
         return _join_parts(self.title, get_postal_name(self.locality.state_code))
 
 
 def suggest_places(*, text: str) -> list[Place]:
     """Complete the locality at the end of `text`, and keep what precedes it as the street."""
+    for pattern, name in NAME_BY_SPELLING_PATTERN.items():
+        text = re.sub(pattern, name, text, flags=re.IGNORECASE)
     places = _match_last_words(COUNTRY_SUFFIX_PATTERN.sub("", text))
     if places and places[0].locality.kind == LocalityKind.STATE:
         state = places[0]
@@ -50,7 +68,10 @@ def suggest_places(*, text: str) -> list[Place]:
             if place.locality.state_code == state.locality.state_code
         ]
         places = [*places_in_state[: MAX_SUGGESTION_COUNT - 1], *places]
-    return places[:MAX_SUGGESTION_COUNT]
+    place_by_address: dict[str, Place] = {}
+    for place in places:
+        place_by_address.setdefault(place.address, place)
+    return list(place_by_address.values())[:MAX_SUGGESTION_COUNT]
 
 
 def find_nearest_place(*, lat: float, lon: float) -> Place | None:
@@ -58,16 +79,16 @@ def find_nearest_place(*, lat: float, lon: float) -> Place | None:
         # At Nigeria's latitudes a degree of longitude is within 3% of a degree of latitude.
         return math.hypot(locality.lat - lat, locality.lon - lon)
 
-    kinds = (LocalityKind.TOWN, LocalityKind.LGA)
-    nearest = min((item for item in get_localities() if item.kind in kinds), key=measure_distance)
+    nearest = min(get_towns_and_lgas(), key=measure_distance)
     return Place("", nearest) if measure_distance(nearest) <= MAX_NEAREST_DEGREES else None
 
 
 def _match_last_words(text: str) -> list[Place]:
     """Return the places whose name starts with the last words of `text`, best match first."""
+    district_number = match[0] if (match := DISTRICT_NUMBER_PATTERN.search(text)) else ""
     return [
-        Place(street, locality)
-        for street, prefix in _split_street_and_prefix(text)
+        Place(street, locality, district_number)
+        for street, prefix in _split_street_and_prefix(text.removesuffix(district_number))
         for locality in _rank_localities(prefix)
     ]
 

@@ -75,6 +75,7 @@ export function TextButton({
       aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={onPress}
+      hitSlop={spacing.xs}
       style={styles.textButton}>
       {icon && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="button" color={foreground} style={styles.label}>
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
   },
   textButton: {
     ...content,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     minWidth: sizes.touchTarget,
   },
   fill: {flex: 1, paddingHorizontal: spacing.sm},

@@ -6,17 +6,25 @@ import {sizes, spacing} from '@/shared/theme/tokens';
 import {Row} from './Stack';
 import {Text} from './Text';
 
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
 export function KeyValueRow({
   label,
   value,
-}: {
-  label: string;
-  value: string;
-}): ReactNode {
+  isTotal,
+}: KeyValueRowProps): ReactNode {
   return (
     <Row wrap justify="space-between" accessible style={styles.row}>
-      <Text color="textSecondary">{label}</Text>
-      <Text variant="rowTitle">{value}</Text>
+      {isTotal ? (
+        <Text variant="title">{label}</Text>
+      ) : (
+        <Text color="textSecondary">{label}</Text>
+      )}
+      <Text variant={isTotal ? 'title' : 'rowTitle'}>{value}</Text>
     </Row>
   );
 }

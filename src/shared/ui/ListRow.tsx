@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {sizes, spacing} from '@/shared/theme/tokens';
 
@@ -7,6 +7,9 @@ import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// Fits a tracking code on one line.
+const MIN_TEXT_WIDTH = 92;
 
 export interface ListRowProps {
   title: string;
@@ -26,20 +29,24 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon name="chevron-right" />,
 }: ListRowProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const content = (
     <Row style={styles.row}>
       {leading}
-      <Column fill>
-        <Text variant="rowTitle" numberOfLines={titleLineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      {/* A wide `trailing` moves below the text instead of squeezing it. */}
+      <Row fill wrap style={styles.content}>
+        <Column style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+          <Text variant="rowTitle" numberOfLines={titleLineCount}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
     </Row>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
@@ -47,4 +54,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget, paddingVertical: spacing.md},
+  content: {rowGap: spacing.xs},
+  text: {flexGrow: 1, flexShrink: 1},
 });

@@ -6,6 +6,7 @@ from parcel_post.core.credentials import check_code
 from parcel_post.core.errors import ServiceError
 from parcel_post.core.rate_limits import consume_rate_limit
 from parcel_post.core.transactions import atomic_with_retry, raise_returned_error
+from parcel_post.core.updates import Topic, publish_update
 from parcel_post.parcels.code_verification import record_code_attempt
 from parcel_post.parcels.collection.codes import issue_collection_code
 from parcel_post.parcels.errors import ParcelNotWaitingError
@@ -30,6 +31,8 @@ def collect_parcel(
     if parcel.status != ParcelStatus.AT_STATION:
         raise ParcelNotWaitingError
     if error := record_code_attempt(target=parcel, code=code, digest=digest):
+        # The station's other phones show the lock.
+        publish_update(audience_id=station_id, topics=[Topic.PARCELS])
         return error
 
     transition_parcels(

@@ -14,14 +14,12 @@ from parcel_post.wallet.errors import HolderAlreadyCheckedError
 from parcel_post.wallet.models import BankAccount, HolderCheck
 from parcel_post.wallet.withdrawals.payouts import mark_withdrawal_failed
 
-CODE_PURPOSE = "bank-account"
 
-
-def request_bank_account_code(*, owner: User, account_number: str) -> int:
+def request_bank_account_code(*, owner: User, bank_code: str, account_number: str) -> int:
     """Return the seconds until another code can be requested."""
     return send_one_time_code(
         user=owner,
-        purpose=CODE_PURPOSE,
+        purpose=_get_code_purpose(bank_code, account_number),
         action_text=f"send your earnings to the bank account ending in {account_number[-4:]}",
     )
 
@@ -38,7 +36,8 @@ def change_bank_account(*, station_id: UUID, owner: User, code: str, **details: 
         and all(getattr(current_account, name) == value for name, value in details.items())
     ):
         return current_account
-    verify_one_time_code(auth_subject=owner.auth_subject, purpose=CODE_PURPOSE, code=code)
+    purpose = _get_code_purpose(details["bank_code"], details["account_number"])
+    verify_one_time_code(auth_subject=owner.auth_subject, purpose=purpose, code=code)
     return _replace_account(station_id=station_id, **details)
 
 
@@ -80,6 +79,10 @@ def _replace_account(
         account_name=account_name,
         verified=any(is_same_name(account_name, name) for name in approved_names),
     )
+
+
+def _get_code_purpose(bank_code: str, account_number: str) -> str:
+    return f"bank-account:{bank_code}:{account_number}"
 
 
 def _lock_unchecked_account(account: BankAccount) -> None:

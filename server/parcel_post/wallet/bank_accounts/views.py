@@ -69,6 +69,8 @@ class BankAccountCodeView(APIView):
         """Validate new bank details, and send the owner the code that confirms the change."""
         details = parse_input(BankDetailsSerializer, request.data)
         cooldown_seconds = services.request_bank_account_code(
-            owner=get_user(request), account_number=details["account_number"]
+            owner=get_user(request),
+            bank_code=details["bank_code"],
+            account_number=details["account_number"],
         )
         return Response({"cooldown_seconds": cooldown_seconds})

@@ -13,7 +13,7 @@ const COUNT_NAMES = [
 
 export interface SummarySection {
   title: string;
-  lines: {label: string; value: string}[];
+  lines: {label: string; value: string; isTotal?: boolean}[];
 }
 
 /** The screen and the shared text are both made from these sections. */
@@ -33,7 +33,11 @@ export function buildSummarySections(
           value: formatMoney(payment.amount),
         })),
         {label: t('refunds'), value: formatMoney(-summary.refundedAmount)},
-        {label: t('total'), value: formatMoney(summary.netPaymentAmount)},
+        {
+          label: t('total'),
+          value: formatMoney(summary.netPaymentAmount),
+          isTotal: true,
+        },
       ],
     },
     earnings: {

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {
   useShelfUsageQuery,
@@ -9,12 +10,12 @@ import {MoveParcelSheet} from '@/entities/parcel/ui/MoveParcelSheet';
 import {WriteBlockedBanner} from '@/entities/station/ui/WriteBlockedBanner';
 import type {Schemas} from '@/shared/api/apiTypes';
 import {joinDetails} from '@/shared/lib/text';
+import {spacing} from '@/shared/theme/tokens';
 import {Chip} from '@/shared/ui/Chip';
 import {SectionHeading} from '@/shared/ui/Headings';
 import {ListHeader, PagedList} from '@/shared/ui/PagedList';
 import {ScreenContainer} from '@/shared/ui/ScreenContainer';
 import {ScreenHeader} from '@/shared/ui/ScreenHeader';
-import {Row} from '@/shared/ui/Stack';
 import {StateMessage} from '@/shared/ui/StateMessage';
 
 import {StoredParcelRow} from './StoredParcelRow';
@@ -44,7 +45,12 @@ export function ShelvesScreen(): ReactNode {
         header={
           <ListHeader>
             <WriteBlockedBanner offlineMessage={t('common.offlineCached')} />
-            <Row wrap gap="sm" role="radiogroup">
+            <ScrollView
+              horizontal
+              role="radiogroup"
+              showsHorizontalScrollIndicator={false}
+              style={styles.chipStrip}
+              contentContainerStyle={styles.chips}>
               <Chip
                 label={t('parcel.shelves.all')}
                 isSelected={!selectedShelf}
@@ -58,7 +64,7 @@ export function ShelvesScreen(): ReactNode {
                   onPress={() => setSelectedShelf(label)}
                 />
               ))}
-            </Row>
+            </ScrollView>
             <SectionHeading title={t('parcel.shelves.oldestFirst')} />
           </ListHeader>
         }
@@ -78,3 +84,8 @@ export function ShelvesScreen(): ReactNode {
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  chipStrip: {marginHorizontal: -spacing.lg},
+  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+});

@@ -44,7 +44,7 @@ export function StoredParcelRow({
             <Text variant="rowTitle" numberOfLines={1}>
               {parcel.recipientName}
             </Text>
-            <Row wrap gap="xs">
+            <Row wrap gap="sm" style={styles.details}>
               <Text variant="caption" color="textSecondary">
                 {trackingCode}
               </Text>
@@ -79,5 +79,6 @@ export function StoredParcelRow({
 
 const styles = StyleSheet.create({
   row: {gap: 0, marginRight: -spacing.md},
+  details: {rowGap: spacing.xxs},
   parcel: {flex: 1, paddingVertical: spacing.md},
 });

@@ -25,7 +25,7 @@ const AXIS_BY_PERIOD = {
 export function EarningChart({period}: {period: Period}): ReactNode {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {data: bars, dataUpdatedAt} = useEarningChartQuery(period);
+  const {data: bars, dataUpdatedAt, isFetching} = useEarningChartQuery(period);
   const {dateFormat, barsPerLabel, gap} = AXIS_BY_PERIOD[period];
   const amounts = bars?.map(bar => bar.amount) ?? [];
   const maxAmount = Math.max(1, ...amounts);
@@ -33,6 +33,10 @@ export function EarningChart({period}: {period: Period}): ReactNode {
     ?.filter(bar => Date.parse(bar.startsAt) <= dataUpdatedAt)
     .at(-1);
 
+  // The list below says why nothing has loaded.
+  if (!bars && !isFetching) {
+    return null;
+  }
   return (
     <>
       <Row wrap justify="space-between">

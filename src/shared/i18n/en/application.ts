@@ -11,7 +11,7 @@ export const application = {
   },
   none: {
     title: 'No application yet',
-    message: 'Tell us about your shop. It takes about five minutes.',
+    message: 'Tell us about your shop.\nIt takes about five minutes.',
     action: 'Start',
   },
   draft: {
