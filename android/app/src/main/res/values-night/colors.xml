@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#52D1A5</color>
+</resources>
