@@ -5,6 +5,10 @@ module.exports = {
       'module-resolver',
       {alias: {'@': './src', '@dev': './dev', '@tests': './__tests__'}},
     ],
+    [
+      'transform-inline-environment-variables',
+      {include: ['APP_API_URL', 'APP_SENTRY_DSN']},
+    ],
     // Must be last.
     'react-native-worklets/plugin',
   ],
