@@ -3002,6 +3002,10 @@ components:
         code:
           type: string
           minLength: 1
+        requestId:
+          type: string
+          format: uuid
+          description: Chosen by the caller; repeating it returns the same session.
       required:
       - code
       - identifier

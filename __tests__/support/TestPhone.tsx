@@ -70,6 +70,13 @@ export class TestPhone {
     await this.restoreNetwork();
   }
 
+  loseNextResponse(request: string) {
+    this.adapterOverrides.set(request, async config => {
+      await this.fakeApi(config);
+      throw new AxiosError('timeout', AxiosError.ECONNABORTED, config);
+    });
+  }
+
   refuseNextRequest(request: string, message: string) {
     this.adapterOverrides.set(request, async config => {
       const response = {

@@ -61,7 +61,9 @@ export class TestServer extends DevClient {
   }
 
   async signIn(identifier = generatePhoneNumber()) {
-    const earlierMessages = await this.callDevApi('GET /dev/messages', {input: {recipient: identifier}});
+    const earlierMessages = await this.callDevApi('GET /dev/messages', {
+      input: {recipient: identifier},
+    });
     earlierMessages.forEach(({id}) => this.readMessageIds.add(id));
     await this.callApi('POST /auth/request-code', {body: {identifier}});
     const session = await this.callApi('POST /auth/verify', {

@@ -1,15 +1,11 @@
-import {getLocalUrl, PORTS} from '../../dev/scripts/environment';
+import {getLocalUrl} from '../../dev/scripts/environment';
 
 // The tests have their own ports and database, so they can run beside `npm run dev`.
-const PORT_OFFSET = 100;
-const serverPort = PORTS.SERVER_PORT + PORT_OFFSET;
-const previewPort = PORTS.PREVIEW_PORT + PORT_OFFSET;
-
-export const API_URL = getLocalUrl(serverPort);
-export const PREVIEW_URL = getLocalUrl(previewPort);
-
 export const STACK_ENVIRONMENT = {
-  SERVER_PORT: String(serverPort),
-  PREVIEW_PORT: String(previewPort),
+  SERVER_PORT: process.env.E2E_SERVER_PORT ?? '8100',
+  PREVIEW_PORT: process.env.E2E_PREVIEW_PORT ?? '8180',
   DATABASE_NAME_SUFFIX: '_e2e',
 };
+
+export const API_URL = getLocalUrl(Number(STACK_ENVIRONMENT.SERVER_PORT));
+export const PREVIEW_URL = getLocalUrl(Number(STACK_ENVIRONMENT.PREVIEW_PORT));

@@ -7,14 +7,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from dev import platform_actions
-from dev.logins import APP_LOGINS, CONSOLE_LOGINS, CONSOLE_PASSWORD
+from dev.logins import APP_LOGINS, CONSOLE_LOGINS, CONSOLE_PASSWORD, get_console_user
 from dev.models import InboxMessage
 from dev.stations import create_approved_station
 from parcel_post.core.views import PublicView
+from parcel_post.dispatch.deactivation import deactivate_station
 from parcel_post.parcels.models import InboundParcel, Parcel, ParcelStatus
 from parcel_post.parcels.shelves.selectors import IS_IN_SHOP
 from parcel_post.stations.models import Station
-from parcel_post.stations.services import update_station
 
 MAX_MESSAGE_COUNT = 50
 
@@ -56,7 +56,7 @@ class StationListView(PublicView):
 
 class DeactivateStationView(PublicView):
     def post(self, request: Request, id: UUID) -> Response:
-        update_station(station_id=id, active=False)
+        deactivate_station(station_id=id, actor=get_console_user("Reviewers"))
         return Response(status=204)
 
 

@@ -93,6 +93,16 @@ it('retries only the upload that failed', async () => {
   expect(screen.getByText('Submitted')).toBeOnTheScreen();
 });
 
+it('shows a submission whose response was lost', async () => {
+  phone.loseNextResponse('POST /application/submit');
+  await pressButton('Submit');
+  await phone.restoreNetwork();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Submitted')).toBeOnTheScreen();
+});
+
 describe('after submission', () => {
   beforeEach(() => pressButton('Submit'));
 

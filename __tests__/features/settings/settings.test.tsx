@@ -44,6 +44,16 @@ it('saves overnight hours for all open days', async () => {
   ).toMatchObject({sat: {open: '08:00', close: '02:00'}, sun: null});
 });
 
+it('saves the hours on a retry when the first response is lost', async () => {
+  await openSetting(/Opening hours/);
+  await press('switch', 'Open on Sunday');
+  await phone.loseResponses(() => pressButton('Save'));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Every day')).toBeOnTheScreen();
+});
+
 it('needs five open days', async () => {
   await openSetting(/Opening hours/);
 

@@ -103,3 +103,13 @@ it('keeps the number when the server is unreachable', async () => {
     PHONE_NUMBER,
   );
 });
+
+it('signs in on a retry when the first response is lost', async () => {
+  await requestCode();
+  const code = await phone.server.readCode(PHONE_NUMBER);
+  await phone.loseResponses(() => typeText('One-time code', code));
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('No application yet')).toBeOnTheScreen();
+});

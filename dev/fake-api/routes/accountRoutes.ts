@@ -25,9 +25,11 @@ export function createAccountRoutes(database: FakeDatabase) {
 
     'POST /auth/verify'({body}) {
       const identifier = parseIdentifier(body.identifier);
-      signInCodes.verifyCode(identifier, body.code);
+      const token = `${body.requestId ?? createRequestId()}:${body.code}`;
+      if (!database.usersByToken.has(token)) {
+        signInCodes.verifyCode(identifier, body.code);
+      }
       const user = database.getOrCreateUser(identifier);
-      const token = createRequestId();
       database.usersByToken.set(token, user);
       return {userId: user.profile.id, token};
     },

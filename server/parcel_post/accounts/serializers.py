@@ -25,6 +25,9 @@ class IdentifierSerializer(serializers.Serializer[Any]):
 
 class SignInSerializer(IdentifierSerializer):
     code = OneTimeCodeField()
+    request_id = serializers.UUIDField(
+        required=False, help_text="Chosen by the caller; repeating it returns the same session."
+    )
 
 
 class CodeCooldownSerializer(serializers.Serializer[Any]):

@@ -6,9 +6,9 @@ from django.conf import settings
 from django.utils import timezone
 
 from parcel_post.accounts.errors import AccountDisabledError
-from parcel_post.accounts.models import AuthToken, User
+from parcel_post.accounts.models import CODE_VALIDITY, AuthToken, User
 from parcel_post.accounts.one_time_codes import send_one_time_code, verify_one_time_code
-from parcel_post.core.credentials import generate_token, hash_token
+from parcel_post.core.credentials import generate_token, hash_code, hash_token
 from parcel_post.core.rate_limits import consume_rate_limit
 from parcel_post.core.transactions import atomic_with_retry
 from parcel_post.core.updates import publish_access_change
@@ -42,17 +42,23 @@ def request_sign_in_code(*, identifier: str, client_address: str) -> int:
     return send_one_time_code(user=user, purpose=SIGN_IN_PURPOSE, action_text="sign in")
 
 
-def sign_in(*, identifier: str, code: str) -> Session:
+def sign_in(*, identifier: str, code: str, request_id: UUID | None = None) -> Session:
+    """Repeating `request_id` returns the same session, although the code is then consumed."""
+    token = hash_code(code, scope=f"session:{identifier}:{request_id or generate_token()}")
+    recent_tokens = AuthToken.objects.filter(created_at__gt=timezone.now() - CODE_VALIDITY)
+    if auth_token := recent_tokens.filter(pk=hash_token(token)).first():
+        return Session(user_id=auth_token.user_id, token=token)
+
     user = verify_one_time_code(auth_subject=identifier, purpose=SIGN_IN_PURPOSE, code=code)
     if not user.is_active:
         raise AccountDisabledError
-    return create_session(user=user)
+    return create_session(user=user, token=token)
 
 
 @atomic_with_retry
-def create_session(*, user: User) -> Session:
+def create_session(*, user: User, token: str = "") -> Session:
     User.objects.filter(pk=user.pk).update(last_login=timezone.now())
-    token = generate_token()
+    token = token or generate_token()
     AuthToken.objects.create(user=user, digest=hash_token(token))
     return Session(user_id=user.pk, token=token)
 

@@ -1,4 +1,5 @@
 import re
+import uuid
 from datetime import timedelta
 
 import pytest
@@ -114,6 +115,22 @@ def test_code_works_once(verify_code, code):
     verify_code(code)
 
     assert verify_code(code).json()["code"] == "code_expired"
+
+
+def test_repeated_request_id_returns_same_session(anonymous_client, code):
+    body = {"identifier": PHONE, "code": code, "requestId": uuid.uuid4()}
+
+    tokens = [anonymous_client.post("/auth/verify", body).json()["token"] for _ in range(2)]
+
+    assert tokens[0] == tokens[1]
+
+
+def test_repeated_request_id_does_not_undo_sign_out(anonymous_client, code):
+    body = {"identifier": PHONE, "code": code, "requestId": uuid.uuid4()}
+    token = anonymous_client.post("/auth/verify", body).json()["token"]
+    anonymous_client.post("/auth/sign-out", HTTP_AUTHORIZATION=f"Token {token}")
+
+    assert anonymous_client.post("/auth/verify", body).json()["code"] == "code_expired"
 
 
 def test_disabled_account_cannot_sign_in(verify_code, code):

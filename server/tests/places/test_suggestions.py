@@ -48,6 +48,10 @@ def test_first_suggestion_completes_locality_and_keeps_street(
         ("Area 11, Garki, F.C.T.", "FC"),
         ("Marian Road, Calabar, Cross Rivers State", "CR"),
         ("Jos Road, Lafia, Nassarawa State", "NA"),
+        ("9 Aba Road, Portharcourt", "RI"),
+        ("9 Aba Road, PH", "RI"),
+        ("2 Adeola Odeku, V.I.", "LA"),
+        ("5 Allen Avenue, Ikeja-Lagos", "LA"),
     ],
 )
 def test_common_spelling_finds_its_state(suggest_places, text, expected_state_code):

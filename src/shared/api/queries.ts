@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import type {Page, Schemas} from './apiTypes';
+import {useNetworkStatus} from './networkStatus';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -46,13 +47,16 @@ export function useScreenListQuery<Item>({
   keepsPreviousItems,
   ...options
 }: ListQueryOptions<Item>): ListQuery<Item> {
+  // Offline, the new items would never replace the previous ones.
+  const {isOffline} = useNetworkStatus();
   return useInfiniteQuery({
     ...options,
     queryFn: ({pageParam}) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
-    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    placeholderData:
+      keepsPreviousItems && !isOffline ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
 }

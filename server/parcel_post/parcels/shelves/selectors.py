@@ -4,7 +4,7 @@ from typing import NamedTuple
 from django.db.models import Count, Q, QuerySet
 
 from parcel_post.parcels.errors import ShelfNotFoundError
-from parcel_post.parcels.models import Parcel, ParcelStatus
+from parcel_post.parcels.models import Parcel
 from parcel_post.stations.models import Shelf, Station
 
 IS_IN_SHOP = Q(is_in_shop=True)

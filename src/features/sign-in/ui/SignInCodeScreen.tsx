@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -7,6 +7,7 @@ import {
 } from '@/entities/session/api/sessionApi';
 import {startSession} from '@/entities/session/model/sessionStore';
 import {useDevice} from '@/shared/device/DeviceContext';
+import {createRequestId} from '@/shared/lib/createRequestId';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {OneTimeCodeScreen} from '@/shared/ui/OneTimeCodeScreen';
 
@@ -17,9 +18,13 @@ export function SignInCodeScreen({
   const {t} = useTranslation();
   const services = useDevice();
   const {identifier, cooldownSeconds} = route.params;
+  const [requestId] = useState(createRequestId);
 
   async function signIn(code: string): Promise<void> {
-    await startSession(services, await verifySignInCode({identifier, code}));
+    await startSession(
+      services,
+      await verifySignInCode({identifier, code, requestId}),
+    );
   }
 
   return (
