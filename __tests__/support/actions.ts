@@ -30,7 +30,11 @@ export async function submitField(label: Name) {
 
 export async function openMenuItem(name: string) {
   await pressButton('Open menu');
-  await press('menuitem', name);
+  // The drawer exposes itself through animated props, which never update under Jest.
+  await fireEvent.press(
+    screen.getByRole('menuitem', {name, includeHiddenElements: true}),
+  );
+  await advanceTime();
 }
 
 export function getButton(name: Name) {

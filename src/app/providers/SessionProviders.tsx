@@ -1,10 +1,10 @@
 import {OverlayProvider} from '@gluestack-ui/overlay';
 import {ToastProvider} from '@gluestack-ui/toast';
-import {PortalProvider} from '@gorhom/portal';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 
 import {useDevice} from '@/shared/device/DeviceContext';
+import {SheetHost} from '@/shared/ui/SheetHost';
 
 import {createQueryClient} from './queryClient';
 import {createPersistOptions} from './queryPersistence';
@@ -26,7 +26,7 @@ export function SessionProviders({
       persistOptions={persistOptions}>
       <OverlayProvider>
         <ToastProvider>
-          <PortalProvider>{children}</PortalProvider>
+          <SheetHost>{children}</SheetHost>
         </ToastProvider>
       </OverlayProvider>
     </PersistQueryClientProvider>

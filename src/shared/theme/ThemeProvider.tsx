@@ -1,11 +1,12 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {useColorScheme} from 'react-native';
+import {Appearance, useColorScheme} from 'react-native';
 
 import {darkColors, lightColors, type ThemeColors} from './colors';
 
@@ -19,6 +20,14 @@ export function ThemeProvider({
 }: PropsWithChildren<{appearance: AppearancePreference}>): ReactNode {
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  // The system's date and time pickers follow this.
+  useEffect(
+    () =>
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    [appearance],
+  );
+
   return (
     <ThemeContext value={scheme === 'dark' ? darkColors : lightColors}>
       {children}

@@ -49,6 +49,7 @@ export function CodeInput({
         autoComplete={autoComplete}
         autoFocus
         caretHidden
+        selection={{start: value.length, end: value.length}}
         keyboardType="number-pad"
         returnKeyType="done"
         style={styles.input}

@@ -1,11 +1,13 @@
 import {
   createContext,
+  useCallback,
   useContext,
+  useEffect,
   useRef,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {View, type ViewInstance} from 'react-native';
+import {Keyboard, View, type ViewInstance} from 'react-native';
 
 import {spacing} from '@/shared/theme/tokens';
 
@@ -22,14 +24,19 @@ export function ScrollAnchor({
   const scrollToView = useContext(ScrollToViewContext);
   const viewRef = useRef<ViewInstance>(null);
 
-  function handleLayout(): void {
+  const alignWithTop = useCallback(() => {
     if (isActive && viewRef.current) {
       scrollToView(viewRef.current);
     }
-  }
+  }, [isActive, scrollToView]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', alignWithTop);
+    return () => subscription.remove();
+  }, [alignWithTop]);
 
   return (
-    <View ref={viewRef} style={{gap: spacing.sm}} onLayout={handleLayout}>
+    <View ref={viewRef} style={{gap: spacing.sm}} onLayout={alignWithTop}>
       {children}
     </View>
   );

@@ -14,6 +14,7 @@ import type {ThemeColors} from '@/shared/theme/colors';
 import {useThemedStyles} from '@/shared/theme/ThemeProvider';
 import {radii, spacing} from '@/shared/theme/tokens';
 
+import {useCoverScreen} from './SheetHost';
 import {Column} from './Stack';
 
 /**
@@ -27,6 +28,7 @@ export function Sheet({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  useCoverScreen();
   useEffect(() => Keyboard.dismiss(), []);
 
   // BottomSheetModal would stay on screen if it were unmounted while still opening.

@@ -10,6 +10,7 @@ declare global {
 }
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/files',
   copyFile: jest.fn(),
   exists: jest.fn(async () => true),
@@ -36,6 +37,19 @@ describe('copyFile', () => {
         sourceUri,
         file.uri.replace('file://', ''),
       );
+    },
+  );
+
+  it.each([
+    [SOURCE_URI, [[SOURCE_URI]]],
+    ['content://media/external/video/media/7', []],
+    ['file:///sdcard/DCIM/video.mp4', []],
+  ])(
+    'deletes the source %s only if it is in the cache',
+    async (sourceUri, expectedCalls) => {
+      await fileStorage.copyFile(sourceUri, 'draft');
+
+      expect(jest.mocked(fs.unlink).mock.calls).toEqual(expectedCalls);
     },
   );
 

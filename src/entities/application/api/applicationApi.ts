@@ -28,8 +28,6 @@ export async function uploadFile(
   try {
     return await callApi('POST /uploads', {
       body,
-      // Android's networking rejects a FormData body with axios's default content type.
-      headers: {'Content-Type': 'multipart/form-data'},
       timeout: 0,
       signal: controller.signal,
       onUploadProgress({progress = 0}) {

@@ -50,9 +50,9 @@ export function useLabelActions(trackingCode: string): LabelActions {
 function buildLabelPage(pngDataUri: string): string {
   return `<!doctype html>
 <style>
-  @page { size: 58mm 120mm; margin: 5mm }
+  @page { size: 58mm 140mm; margin: 5mm }
   body { margin: 0 }
-  img { display: block; width: 48mm; max-height: 110mm; object-fit: contain }
+  img { display: block; width: 48mm; max-height: 130mm; object-fit: contain }
 </style>
 <img src="${pngDataUri}">`;
 }

@@ -17,6 +17,10 @@ export const fileStorage: FileStorage = {
       await deleteIfExists(path);
       throw error;
     }
+    // Pickers and the resizer leave their own copy in the cache. A gallery original stays.
+    if (sourceUri.startsWith(`file://${fs.CachesDirectoryPath}/`)) {
+      await deleteIfExists(sourceUri);
+    }
     const {size} = await fs.stat(path);
     return {uri: `file://${path}`, byteCount: size};
   },
