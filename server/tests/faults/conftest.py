@@ -1,7 +1,9 @@
 """uvicorn and Celery under production settings, on the test database and a private Redis."""
 
 import os
+import secrets
 import sys
+from pathlib import Path
 from urllib.parse import quote
 
 import httpx
@@ -39,11 +41,17 @@ def sms_gateway():
 def environment(redis_server, database_proxy, sms_gateway, settings):
     database = connection.settings_dict
     user_info = f"{quote(database['USER'], safe='')}:{quote(database['PASSWORD'], safe='')}"
+    # Shared, because the worker decrypts messages that the test's own process queues.
+    settings.SECRET_KEY = secrets.token_hex(32)
     return os.environ | {
+        "PATH": f"{Path(sys.executable).parent}{os.pathsep}{os.environ['PATH']}",
         "DJANGO_SETTINGS_MODULE": "config.settings",
+        "SECRET_KEY": settings.SECRET_KEY,
         "DATABASE_URL": f"mysql://{user_info}@{HOST}:{database_proxy.port}/{database['NAME']}",
         "REDIS_URL": f"redis://{HOST}:{redis_server.port}/0",
         "KANNEL_URL": f"http://app:password@{HOST}:{sms_gateway.port}/cgi-bin/sendsms",
+        "EMAIL_URL": f"smtp://{HOST}:{find_free_port()}",
+        "DEFAULT_FROM_EMAIL": "no-reply@localhost",
         "PUBLIC_URL": f"https://{HOST}",
         "MEDIA_ROOT": str(settings.MEDIA_ROOT),
         "no_proxy": HOST,
@@ -51,9 +59,10 @@ def environment(redis_server, database_proxy, sms_gateway, settings):
 
 
 @pytest.fixture
-def web_server(environment, tmp_path):
+def web_server(environment, settings, tmp_path):
     port = find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--port", str(port)]
+    command = [settings.BASE_DIR.parent / "deploy" / "start-web.sh"]
+    environment = environment | {"SERVER_PORT": str(port), "WEB_CONCURRENCY": "1"}
     log_path = tmp_path / "web.log"
     with ChildProcess(command, log_path=log_path, environment=environment, port=port) as process:
         yield process
@@ -61,8 +70,8 @@ def web_server(environment, tmp_path):
 
 @pytest.fixture
 def worker(environment, tmp_path):
-    arguments = "-m celery --app config worker --pool solo --beat --loglevel info --without-mingle"
-    command = [sys.executable, *arguments.split(), "--schedule", tmp_path / "schedule"]
+    arguments = "--app config worker --pool solo --beat --loglevel info --without-mingle"
+    command = ["celery", *arguments.split(), "--schedule", tmp_path / "schedule"]
     log_path = tmp_path / "worker.log"
     with ChildProcess(command, log_path=log_path, environment=environment) as process:
         yield process
