@@ -4,6 +4,7 @@ HTTP goes through Django's WSGI handler on a thread pool, because its threads ke
 connections. Django's ASGI handler opens a connection for each request.
 """
 
+import gc
 import os
 
 from a2wsgi import WSGIMiddleware
@@ -23,6 +24,8 @@ def create_application() -> ProtocolTypeRouter:
 
     # Build the index now, so that the first address suggestion does not wait for it.
     get_localities()
+    # Full garbage collections would otherwise pause a request to scan every module and locality.
+    gc.freeze()
 
     return ProtocolTypeRouter(
         {

@@ -102,12 +102,13 @@ class Parcel(UuidModel, ShipmentDetails, CodeAttempts):
                 fields=["direction", "station", "created_at", "price", "created_by"],
                 name="parcel_payments",
             ),
-            models.Index(fields=["station", "recipient_phone_suffix"], name="parcel_phone_suffix"),
+            models.Index(fields=["recipient_phone_suffix", "station"], name="parcel_phone_suffix"),
             models.Index(fields=["recipient_phone", "station"], name="parcel_recipient"),
             models.Index(fields=["sender_phone", "station"], name="parcel_sender"),
             models.Index(fields=["station", "recipient_name"], name="parcel_recipient_name"),
             models.Index(fields=["status", "updated_at"], name="parcel_status_change"),
-            models.Index(fields=["created_at"], name="parcel_created"),
+            # The console's order. MySQL can also pick this index for a busy station's list.
+            models.Index(fields=["created_at", "id", "station", "status"], name="parcel_created"),
         ]
         constraints = [
             *ShipmentDetails.Meta.constraints,

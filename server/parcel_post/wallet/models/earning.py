@@ -27,7 +27,7 @@ class Earning(UuidModel):
         indexes = [
             models.Index(fields=["station", "state", "amount"], name="earning_totals"),
             models.Index(
-                fields=["station", "created_at", "state", "amount"], name="earning_period"
+                fields=["station", "created_at", "state", "kind", "amount"], name="earning_period"
             ),
         ]
         constraints = [
