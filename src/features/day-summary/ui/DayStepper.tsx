@@ -26,6 +26,8 @@ export function DayStepper({
   const {DateTimePicker} = useDevice();
   const [isPicking, setIsPicking] = useState(false);
   const today = getToday();
+  const label =
+    day === today ? t('common.today') : formatDate(day, 'ddd D MMM');
 
   function confirmDay(value: Date): void {
     setIsPicking(false);
@@ -41,13 +43,14 @@ export function DayStepper({
         onPress={() => onChange(addDays(day, -1))}
       />
       <Touchable
+        aria-label={label}
         accessibilityHint={t('daySummary.pickDay')}
         style={styles.day}
         onPress={() => setIsPicking(true)}>
         <Row gap="sm" justify="center">
           <Icon name="calendar-outline" size={20} color="onHeader" />
           <Text variant="button" color="onHeader">
-            {day === today ? t('common.today') : formatDate(day, 'ddd D MMM')}
+            {label}
           </Text>
         </Row>
       </Touchable>
