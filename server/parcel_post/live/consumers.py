@@ -21,6 +21,8 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 HEARTBEAT_INTERVAL_SECONDS = 25.0
 CLOSE_CODE_TRY_AGAIN_LATER = 1013
 CLOSE_CODE_UNAUTHORIZED = 4401
+# Distinct from CLOSE_CODE_UNAUTHORIZED, so that a stalled network does not sign the user out.
+CLOSE_CODE_TIMEOUT = 4408
 
 
 class UpdatesConsumer(AsyncWebsocketConsumer):
@@ -79,7 +81,7 @@ class UpdatesConsumer(AsyncWebsocketConsumer):
 
     async def _close_after_authentication_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self._close_once(CLOSE_CODE_UNAUTHORIZED)
+        await self._close_once(CLOSE_CODE_TIMEOUT)
 
     async def _send_heartbeats(self) -> None:
         """Each heartbeat checks the token again, in case the revocation's event was lost."""

@@ -40,7 +40,7 @@ def test_first_message_without_valid_token_closes_socket(open_socket, first_mess
 def test_socket_that_sends_nothing_is_closed(open_socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0.05)
 
-    assert open_socket().receive_close_code() == 4401
+    assert open_socket().receive_close_code() == 4408
 
 
 def test_write_reaches_every_operator_of_station(open_socket_as, station, owner, owner_client):
