@@ -1,4 +1,4 @@
-"""The bundled localities: states, local government areas (LGAs), wards and towns."""
+"""The bundled localities: states, local government areas (LGAs), towns, districts and wards."""
 
 import bisect
 import csv
@@ -16,6 +16,7 @@ from parcel_post.core.text import split_words
 from parcel_post.places.states import STATES_BY_CODE, get_postal_name
 
 TOWNS_PATH = Path(__file__).parent / "data" / "geonames_towns.csv"
+DISTRICTS_PATH = Path(__file__).parent / "data" / "city_districts.csv"
 
 # Electoral wards have names like "Ikoyi II", "Lekki/Ikate And Environs" and "Ward IV, N5A".
 WARD_SUFFIX_PATTERN = re.compile(r"(\s+(And Environs|Ward|Phase|&|[IVX]+|['\"]?[A-Z]['\"]?|\d+))+$")
@@ -28,7 +29,8 @@ class LocalityKind(IntEnum):
     STATE = 0
     TOWN = 1
     LGA = 2
-    WARD = 3
+    DISTRICT = 3
+    WARD = 4
 
 
 @dataclass(frozen=True)
@@ -49,7 +51,7 @@ class Locality:
 def get_localities() -> list[Locality]:
     """Return one locality per name and state, sorted by search_key."""
     localities: dict[tuple[str, str], Locality] = {}
-    for locality in [*_read_states(), *_read_towns(), *_read_lgas(), *_read_wards()]:
+    for locality in [*_read_states(), *get_towns_and_lgas(), *_read_districts(), *_read_wards()]:
         localities.setdefault((locality.search_key, locality.state_code), locality)
     return sorted(localities.values(), key=attrgetter("search_key"))
 
@@ -74,13 +76,22 @@ def _get_centre(area: naija_data.State | naija_data.LGA) -> tuple[float, float]:
     return area.lat, area.lon
 
 
+def _create_locality_in_lga(name: str, kind: LocalityKind, lga: naija_data.LGA) -> Locality:
+    """Districts and wards have no coordinates, so they take those of `lga`."""
+    return Locality(name, kind, lga.state_code, *_get_centre(lga), lga.name)
+
+
+def _read_csv(path: Path) -> Iterator[dict[str, str]]:
+    return csv.DictReader(path.read_text(encoding="utf-8").splitlines())
+
+
 def _read_states() -> Iterator[Locality]:
     for code, state in STATES_BY_CODE.items():
         yield Locality(get_postal_name(code), LocalityKind.STATE, code, *_get_centre(state))
 
 
 def _read_towns() -> Iterator[Locality]:
-    for row in csv.DictReader(TOWNS_PATH.read_text(encoding="utf-8").splitlines()):
+    for row in _read_csv(TOWNS_PATH):
         lat, lon = float(row["lat"]), float(row["lon"])
         yield Locality(row["name"], LocalityKind.TOWN, row["state_code"], lat, lon)
 
@@ -90,13 +101,17 @@ def _read_lgas() -> Iterator[Locality]:
         yield Locality(lga.name, LocalityKind.LGA, lga.state_code, *_get_centre(lga))
 
 
+def _read_districts() -> Iterator[Locality]:
+    lgas = {(lga.state_code, lga.name): lga for lga in naija_data.lgas()}
+    for row in _read_csv(DISTRICTS_PATH):
+        lga = lgas[row["state_code"], row["lga_name"]]
+        yield _create_locality_in_lga(row["name"], LocalityKind.DISTRICT, lga)
+
+
 def _read_wards() -> Iterator[Locality]:
-    """Wards have no coordinates, so each takes those of its LGA."""
     for lga in naija_data.lgas():
         for ward in naija_data.wards(lga.code):
             for part in ward.name.split("/"):
                 name = WARD_SUFFIX_PATTERN.sub("", part.strip())
                 if not UNNAMED_WARD_PATTERN.search(name):
-                    yield Locality(
-                        name, LocalityKind.WARD, lga.state_code, *_get_centre(lga), lga.name
-                    )
+                    yield _create_locality_in_lga(name, LocalityKind.WARD, lga)

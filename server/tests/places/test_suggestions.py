@@ -29,6 +29,7 @@ def suggest_addresses(suggest_places):
         ("Opp. First Bank, Sabon Gari, Zaria", "Opp. First Bank, Sabon Gari, Zaria, Kaduna"),
         ("Surulere", "Surulere, Lagos"),
         ("Surulere, Oyo State", "Surulere, Oyo"),
+        ("12 Gana Street, Maitama", "12 Gana Street, Maitama, Abuja"),
         ("Magodo", "Magodo, Lagos"),
         ("Gbagada", "Gbagada, Lagos"),
     ],

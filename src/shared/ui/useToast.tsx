@@ -1,6 +1,6 @@
 import {createToastHook} from '@gluestack-ui/toast';
 import {useCallback, type PropsWithChildren, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -68,11 +68,13 @@ function Toast({
 }: ToastContent & {onPress(): void}): ReactNode {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // Covers the header's title, but not the buttons on either side of it.
+  const width = useWindowDimensions().width - 2 * sizes.touchTarget;
   return (
     <Touchable
       aria-live="polite"
       onPress={onPress}
-      style={[styles.toast, {marginTop: insets.top + spacing.xs}]}>
+      style={[styles.toast, {width, marginTop: insets.top + spacing.xs}]}>
       <Icon name={icon} size={20} color="background" />
       <Column style={styles.text}>
         <Text variant="labelBold" color="background">
@@ -94,8 +96,7 @@ const createStyles = (colors: ThemeColors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      // Leaves the header's buttons uncovered on a 360 dp phone.
-      maxWidth: 264,
+      maxWidth: 336,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,

@@ -37,7 +37,7 @@ export function BankDetailsStep({
   const bankOptions = banksQuery.data.map(bank => ({
     value: bank.code,
     title: bank.name,
-    subtitle: bank.legalName,
+    subtitle: bank.legalName === bank.name ? undefined : bank.legalName,
   }));
 
   return (

@@ -53,7 +53,6 @@ export const parcel = {
     insuredFor: 'Insured for',
     sizeAndWeight: 'Size and weight',
     price: 'Price',
-    declaredValue: 'Declared value',
     destination: 'Destination',
     collectBy: 'Last day to collect',
     label: 'Label',
