@@ -86,7 +86,7 @@ class ParcelSummarySerializer(serializers.ModelSerializer[Parcel]):
         read_only_fields = fields
 
 
-SUMMARY_COLUMNS = ["station", *ParcelSummarySerializer.Meta.fields]
+SUMMARY_COLUMNS = ParcelSummarySerializer.Meta.fields
 
 
 class ParcelEventSerializer(serializers.ModelSerializer[ParcelEvent]):

@@ -1,6 +1,6 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
@@ -36,10 +36,10 @@ class ParcelListView(ListAPIView[Parcel]):
     serializer_class = ParcelSummarySerializer
     pagination_class = NewestFirstPagination
 
-    def get_queryset(self) -> QuerySet[Parcel]:
+    def get_queryset(self) -> Any:
         filters = parse_input(ParcelQuerySerializer, self.request.query_params)
         parcels = selectors.filter_parcels(station=get_station(self.request), **filters)
-        return parcels.only(*SUMMARY_COLUMNS)
+        return parcels.values(*SUMMARY_COLUMNS)
 
 
 class ParcelCountsView(APIView):

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from django.db.models import QuerySet, Sum
+from django.db.models import Q, QuerySet, Sum
 
 from parcel_post.core.periods import get_period_start
 from parcel_post.stations.models import Station
@@ -18,9 +18,11 @@ def get_wallet_totals(*, station: Station) -> WalletTotals:
     # Withdrawals are read first. Available earnings only grow, so a commit between the two
     # queries cannot make the balance negative.
     withdrawn = sum_amounts(station.withdrawals.exclude(state=WithdrawalState.FAILED))
-    total_by_state = dict(station.earnings.values_list("state").annotate(total=Sum("amount")))
-    earned = total_by_state.get(EarningState.AVAILABLE, 0)
-    pending = total_by_state.get(EarningState.PENDING, 0)
+    totals = station.earnings.aggregate(
+        earned=Sum("amount", filter=Q(state=EarningState.AVAILABLE), default=0),
+        pending=Sum("amount", filter=Q(state=EarningState.PENDING), default=0),
+    )
+    earned, pending = totals["earned"], totals["pending"]
     return WalletTotals(available=earned - withdrawn, pending=pending, lifetime=earned + pending)
 
 

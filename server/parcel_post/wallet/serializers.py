@@ -17,7 +17,7 @@ class WalletSerializer(serializers.Serializer[Any]):
 
 class EarningSerializer(serializers.ModelSerializer[Earning]):
     parcel_id = serializers.UUIDField()
-    tracking_code = serializers.CharField(source="parcel.tracking_code")
+    tracking_code = serializers.CharField()
 
     class Meta:
         model = Earning

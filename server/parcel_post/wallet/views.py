@@ -1,7 +1,8 @@
 from dataclasses import asdict
+from typing import Any
 
 from django.conf import settings
-from django.db.models import QuerySet
+from django.db.models import F
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
@@ -46,12 +47,11 @@ class EarningListView(ListAPIView[Earning]):
     serializer_class = EarningSerializer
     pagination_class = NewestFirstPagination
 
-    def get_queryset(self) -> QuerySet[Earning]:
+    def get_queryset(self) -> Any:
         query = parse_input(PeriodQuerySerializer, self.request.query_params)
         earnings = selectors.filter_earnings(station=get_station(self.request), **query)
-        return earnings.select_related("parcel").only(
-            "station", "parcel__tracking_code", "kind", "amount", "state", "created_at"
-        )
+        rows = earnings.annotate(tracking_code=F("parcel__tracking_code"))
+        return rows.values(*EarningSerializer.Meta.fields)
 
 
 class EarningChartView(APIView):

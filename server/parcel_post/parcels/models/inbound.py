@@ -19,7 +19,7 @@ class InboundParcel(UuidModel, ShipmentDetails):
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     class Meta:
-        indexes = [models.Index(fields=["station", "received_at"], name="inbound_expected")]
+        indexes = [models.Index(fields=["received_at", "station"], name="inbound_expected")]
         constraints = [
             *ShipmentDetails.Meta.constraints,
             models.UniqueConstraint(

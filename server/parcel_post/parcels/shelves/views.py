@@ -1,6 +1,6 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
@@ -82,7 +82,7 @@ class StoredParcelListView(ListAPIView[Parcel]):
     serializer_class = ParcelSummarySerializer
     pagination_class = OldestFirstPagination
 
-    def get_queryset(self) -> QuerySet[Parcel]:
+    def get_queryset(self) -> Any:
         query = parse_input(StoredParcelQuerySerializer, self.request.query_params)
         parcels = selectors.filter_stored_parcels(station=get_station(self.request), **query)
-        return parcels.only(*SUMMARY_COLUMNS)
+        return parcels.values(*SUMMARY_COLUMNS)

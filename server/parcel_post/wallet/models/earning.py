@@ -25,7 +25,6 @@ class Earning(UuidModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["station", "state", "amount"], name="earning_totals"),
             models.Index(
                 fields=["station", "created_at", "state", "kind", "amount"], name="earning_period"
             ),

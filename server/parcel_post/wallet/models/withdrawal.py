@@ -48,6 +48,7 @@ class Withdrawal(UuidModel, BankDetails):
         indexes = [
             models.Index(fields=["station", "requested_at"], name="withdrawal_history"),
             models.Index(fields=["state", "requested_at"], name="withdrawal_queue"),
+            models.Index(fields=["requested_at"], name="withdrawal_requested"),
         ]
         constraints = [
             models.UniqueConstraint(
