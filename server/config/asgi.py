@@ -6,9 +6,11 @@ connections. Django's ASGI handler opens a connection for each request.
 
 import gc
 import os
+from importlib import import_module
 
 from a2wsgi import WSGIMiddleware
 from channels.routing import ProtocolTypeRouter
+from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 
 HTTP_THREAD_COUNT = 8
@@ -22,7 +24,8 @@ def create_application() -> ProtocolTypeRouter:
     from parcel_post.live.routing import websocket_router
     from parcel_post.places.localities import get_localities
 
-    # Build the index now, so that the first address suggestion does not wait for it.
+    # Load the views and the address index now, so that no request waits for them.
+    import_module(settings.ROOT_URLCONF)
     get_localities()
     # Full garbage collections would otherwise pause a request to scan every module and locality.
     gc.freeze()
