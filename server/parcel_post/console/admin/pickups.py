@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
+from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 from unfold.enums import ActionVariant
@@ -17,6 +18,7 @@ from parcel_post.console.work_queues import WorkQueueFilter
 from parcel_post.dispatch import pickups
 from parcel_post.dispatch.models import Rider
 from parcel_post.parcels.models import Pickup
+from parcel_post.stations.models import Station
 
 
 class RiderForm(forms.ModelForm[Rider]):
@@ -45,7 +47,7 @@ class RiderAdmin(ConsoleAdmin):
 class PickupAdmin(ReadOnlyAdmin):
     list_display = ["station", "rider_name", "rider_phone", "scheduled_for", "status_label"]
     list_filter = [WorkQueueFilter, "status"]
-    list_select_related = ["station"]
+    list_select_related: list[str] = []
     search_fields = ["station__name", "rider_name"]
     search_help_text = "Station or rider"
     ordering = ["-scheduled_for"]
@@ -53,6 +55,18 @@ class PickupAdmin(ReadOnlyAdmin):
     actions_detail = ["reassign", "reissue_code", "cancel"]
 
     status_label = create_status_column()
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Pickup]:
+        return Pickup.objects.prefetch_related("station")
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Pickup], search_term: str
+    ) -> tuple[QuerySet[Pickup], bool]:
+        # A join would let MySQL start from the stations and sort every pickup.
+        for word in search_term.split():
+            stations = Station.objects.filter(name__icontains=word)
+            queryset = queryset.filter(Q(station__in=stations) | Q(rider_name__icontains=word))
+        return queryset, False
 
     def code_locked_until(self, pickup: Pickup) -> str:
         return f"{timezone.localtime(pickup.locked_until):%H:%M}" if pickup.locked_until else "-"

@@ -37,7 +37,7 @@ class WithdrawalAdmin(ReadOnlyAdmin):
         "requested_at",
     ]
     list_filter = [WorkQueueFilter, "state"]
-    list_select_related = ["station", "bank_account", "batch"]
+    list_select_related: list[str] = []
     search_fields = ["station__name", "=account_number", "=id"]
     search_help_text = "Station, account number or reference"
     ordering = ["-requested_at"]
@@ -56,6 +56,9 @@ class WithdrawalAdmin(ReadOnlyAdmin):
     naira = create_money_column("amount", "Amount")
     status_label = create_status_column("state")
     requester = create_user_column("requested_by", "Requested by")
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Withdrawal]:
+        return Withdrawal.objects.prefetch_related("station", "bank_account", "batch")
 
     def reference(self, withdrawal: Withdrawal) -> str:
         return str(withdrawal.pk)
