@@ -92,6 +92,8 @@ DATABASES["default"] |= {
     "OPTIONS": {
         "charset": "utf8mb4",
         "connect_timeout": 3,
+        # PyMySQL prefers TLS, which on loopback only slows each connection and query.
+        "ssl_disabled": DATABASES["default"]["HOST"] in {"127.0.0.1", "localhost"},
         # MySQL's default of 50 s exceeds the app's 15 s request timeout.
         "init_command": "SET SESSION innodb_lock_wait_timeout = 4",
         **DATABASES["default"].get("OPTIONS", {}),
