@@ -148,7 +148,10 @@ class ParcelEvent(UuidModel):
 
     class Meta:
         ordering = ["at"]
-        indexes = [models.Index(fields=["station", "at", "status"], name="event_day")]
+        indexes = [
+            models.Index(fields=["parcel", "at"], name="event_timeline"),
+            models.Index(fields=["station", "at", "status"], name="event_day"),
+        ]
 
     def __str__(self) -> str:
         return self.get_status_display()
