@@ -5,16 +5,19 @@ import sys
 import av
 from PIL import Image
 
-FRAME_RATE = 2
-FRAME_SIZE = (320, 240)
+FRAME_SIZE = (64, 48)
 
 
-def write_video(*, path: str, duration_seconds: int) -> None:
-    with av.open(path, "w") as container:
-        stream = container.add_stream("h264", rate=FRAME_RATE)
+def write_video(
+    *, path: str, duration_seconds: float, frame_rate: int = 2, has_leading_index: bool = False
+) -> None:
+    """Cameras write an MP4's index after the frames, and editors before them."""
+    options = {"movflags": "faststart"} if has_leading_index else {}
+    image = Image.new("RGB", FRAME_SIZE, "green")
+    with av.open(path, "w", options=options) as container:
+        stream = container.add_stream("h264", rate=frame_rate)
         stream.width, stream.height = FRAME_SIZE
-        for index in range(duration_seconds * FRAME_RATE):
-            image = Image.new("RGB", FRAME_SIZE, (10, 80 + index % 100, 60))
+        for _ in range(round(duration_seconds * frame_rate)):
             container.mux(stream.encode(av.VideoFrame.from_image(image)))
         container.mux(stream.encode())
 

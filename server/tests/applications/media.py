@@ -4,8 +4,9 @@ import functools
 import io
 import tempfile
 
-import av
 from PIL import Image
+
+from dev.sample_video import write_video
 
 
 def create_image(*, size=(64, 48), image_format="JPEG", mode="RGB", color="green", **save_options):
@@ -15,14 +16,7 @@ def create_image(*, size=(64, 48), image_format="JPEG", mode="RGB", color="green
 
 
 @functools.cache
-def create_video(*, duration_seconds=2, frame_rate=2, has_leading_index=False):
-    """Return an H.264 MP4. Cameras write its index after the frames, and editors before them."""
-    options = {"movflags": "faststart"} if has_leading_index else {}
-    image = Image.new("RGB", (32, 32), "green")
+def create_video(*, duration_seconds=2, **options):
     with tempfile.NamedTemporaryFile(suffix=".mp4") as file:
-        with av.open(file.name, "w", options=options) as container:
-            stream = container.add_stream("h264", rate=frame_rate, width=32, height=32)
-            for _ in range(round(duration_seconds * frame_rate)):
-                container.mux(stream.encode(av.VideoFrame.from_image(image)))
-            container.mux(stream.encode())
+        write_video(path=file.name, duration_seconds=duration_seconds, **options)
         return file.read()

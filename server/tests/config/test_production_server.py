@@ -7,16 +7,25 @@ import re
 import pytest
 from websockets.asyncio.client import connect
 
-from benchmarks.deployment import find_free_port, run_nginx
+from benchmarks.deployment import run_nginx
 from benchmarks.workflows.videos import MEGABYTE, create_video
+from dev.loopback import (
+    find_free_port,
+)
 from parcel_post.accounts.services import create_session
 from parcel_post.applications.errors import FileTooLargeError
 from parcel_post.applications.uploads.services import MAX_VIDEO_BYTES
 from parcel_post.core.errors import RequestTooLargeError, ServiceUnavailableError
 from parcel_post.dispatch.manifests.files import MAX_FILE_BYTES
 from tests.factories import UserFactory
+from tests.programs import require_programs
 
 MESSAGE_TIMEOUT_SECONDS = 30
+
+
+@pytest.fixture(autouse=True, scope="module")
+def _require_nginx():
+    require_programs("nginx", "openssl")
 
 
 @pytest.fixture
@@ -91,7 +100,9 @@ def test_large_body_on_other_route_gets_api_error(https_client):
 
 
 def test_manifest_at_size_limit_reaches_console(https_client):
-    response = https_client.post("/console/login/", files={"file": bytes(MAX_FILE_BYTES)})
+    response = https_client.post(
+        "/console/parcels/inboundparcel/import/", files={"file": bytes(MAX_FILE_BYTES)}
+    )
 
     assert "CSRF" in response.text
 
@@ -106,6 +117,15 @@ def test_forwarded_for_header_does_not_reset_address_limit(https_client):
 
     assert request_code("08035550101", "192.0.2.1").status_code == 200
     assert request_code("08035550102", "192.0.2.2").status_code == 429
+
+
+def test_console_login_attempts_are_limited(tmp_path):
+    with run_nginx(upstream_port=find_free_port(), directory=tmp_path) as proxy:
+        client = proxy.create_client()
+        status_codes = [client.post("/console/login/").status_code for _ in range(30)]
+
+    assert 429 not in status_codes[:10]
+    assert 429 in status_codes
 
 
 def test_logs_omit_query_string(host, https_client):

@@ -10,16 +10,23 @@ import httpx
 import pytest
 from django.db import connection
 
+from dev.loopback import (
+    LOOPBACK_HOST,
+    POLL_TIMEOUT_SECONDS,
+    find_free_port,
+)
 from parcel_post.accounts.services import create_session
 from tests.clients import connect_socket_client
-from tests.faults.processes import HOST, POLL_TIMEOUT_SECONDS, ChildProcess, find_free_port
+from tests.faults.processes import ChildProcess
 from tests.faults.servers import FakeSmsGateway, TcpProxy
+from tests.programs import require_programs
 
 
 @pytest.fixture
 def redis_server(tmp_path):
+    require_programs("redis-server")
     port = find_free_port()
-    command = ["redis-server", "--bind", HOST, "--port", str(port), "--dir", tmp_path]
+    command = ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(port), "--dir", tmp_path]
     with ChildProcess(command, log_path=tmp_path / "redis.log", port=port) as process:
         yield process
 
@@ -41,20 +48,21 @@ def sms_gateway():
 def environment(redis_server, database_proxy, sms_gateway, settings):
     database = connection.settings_dict
     user_info = f"{quote(database['USER'], safe='')}:{quote(database['PASSWORD'], safe='')}"
+    database_address = f"{LOOPBACK_HOST}:{database_proxy.port}"
     # Shared, because the worker decrypts messages that the test's own process queues.
     settings.SECRET_KEY = secrets.token_hex(32)
     return os.environ | {
         "PATH": f"{Path(sys.executable).parent}{os.pathsep}{os.environ['PATH']}",
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "SECRET_KEY": settings.SECRET_KEY,
-        "DATABASE_URL": f"mysql://{user_info}@{HOST}:{database_proxy.port}/{database['NAME']}",
-        "REDIS_URL": f"redis://{HOST}:{redis_server.port}/0",
-        "KANNEL_URL": f"http://app:password@{HOST}:{sms_gateway.port}/cgi-bin/sendsms",
-        "EMAIL_URL": f"smtp://{HOST}:{find_free_port()}",
+        "DATABASE_URL": f"mysql://{user_info}@{database_address}/{database['NAME']}",
+        "REDIS_URL": f"redis://{LOOPBACK_HOST}:{redis_server.port}/0",
+        "KANNEL_URL": f"http://app:password@{LOOPBACK_HOST}:{sms_gateway.port}/cgi-bin/sendsms",
+        "EMAIL_URL": f"smtp://{LOOPBACK_HOST}:{find_free_port()}",
         "DEFAULT_FROM_EMAIL": "no-reply@localhost",
-        "PUBLIC_URL": f"https://{HOST}",
+        "PUBLIC_URL": f"https://{LOOPBACK_HOST}",
         "MEDIA_ROOT": str(settings.MEDIA_ROOT),
-        "no_proxy": HOST,
+        "no_proxy": LOOPBACK_HOST,
     }
 
 
@@ -85,7 +93,7 @@ def token(transactional_db, owner):
 @pytest.fixture
 def http_client(web_server, token):
     with httpx.Client(
-        base_url=f"http://{HOST}:{web_server.port}",
+        base_url=f"http://{LOOPBACK_HOST}:{web_server.port}",
         headers={"Authorization": f"Token {token}", "X-Forwarded-Proto": "https"},
         timeout=POLL_TIMEOUT_SECONDS,
         trust_env=False,

@@ -1,27 +1,13 @@
 import os
 import signal
-import socket
 import subprocess
-import time
 
 from django.conf import settings
 
-HOST = "127.0.0.1"
-POLL_INTERVAL_SECONDS = 0.05
-POLL_TIMEOUT_SECONDS = 90
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + POLL_TIMEOUT_SECONDS
-    while not condition():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"condition is still false after {POLL_TIMEOUT_SECONDS} s")
-        time.sleep(POLL_INTERVAL_SECONDS)
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
+from dev.loopback import (
+    is_listening,
+    wait_until,
+)
 
 
 class ChildProcess:
@@ -66,5 +52,4 @@ class ChildProcess:
     def _is_listening(self):
         if self._process.poll() is not None:
             raise RuntimeError(f"{self.command} exited:\n{self.read_log()}")
-        with socket.socket() as client:
-            return client.connect_ex((HOST, self.port)) == 0
+        return is_listening(self.port)

@@ -8,7 +8,10 @@ from http.server import BaseHTTPRequestHandler
 from socketserver import BaseRequestHandler, ThreadingTCPServer
 from threading import Thread
 
-from tests.faults.processes import HOST, POLL_INTERVAL_SECONDS
+from dev.loopback import (
+    LOOPBACK_HOST,
+    POLL_INTERVAL_SECONDS,
+)
 
 
 class RestartableServer:
@@ -26,7 +29,7 @@ class RestartableServer:
         self.stop()
 
     def start(self):
-        self._listener = Listener((HOST, self.port), self.handler_class)
+        self._listener = Listener((LOOPBACK_HOST, self.port), self.handler_class)
         self._listener.owner = self
         self.port = self._listener.server_address[1]
         self.is_running = True

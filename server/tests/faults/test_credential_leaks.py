@@ -5,6 +5,10 @@ from base64 import b64decode
 from django.db import connection
 from redis import Redis
 
+from dev.loopback import (
+    LOOPBACK_HOST,
+    wait_until,
+)
 from parcel_post.dispatch.models import Courier
 from parcel_post.dispatch.pickups import schedule_pickup
 from parcel_post.dispatch.platform_api.keys import issue_platform_key
@@ -12,7 +16,6 @@ from parcel_post.notifications.models import OutboxMessage
 from parcel_post.parcels.models import Direction
 from tests.clients import connect_socket_client
 from tests.factories import InboundParcelFactory, ParcelFactory, RiderFactory
-from tests.faults.processes import HOST, wait_until
 
 APPLICANT_PHONE = "09120000001"
 RECIPIENT_PHONE = "09120000002"
@@ -71,7 +74,7 @@ def dump_tables():
 
 
 def dump_celery_messages(redis_port, *, expected_count):
-    with Redis(HOST, redis_port, decode_responses=True) as redis:
+    with Redis(LOOPBACK_HOST, redis_port, decode_responses=True) as redis:
         wait_until(lambda: redis.llen("celery") >= expected_count)
         messages = redis.lrange("celery", 0, -1)
     return "\n".join(f"{message} {b64decode(json.loads(message)['body'])}" for message in messages)

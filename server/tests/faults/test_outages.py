@@ -1,11 +1,13 @@
 import pytest
 from websockets.exceptions import InvalidStatus
 
+from dev.loopback import (
+    wait_until,
+)
 from parcel_post.notifications.models import OutboxMessage
 from tests.api.sample_requests import QUOTE
 from tests.clients import connect_socket_client
 from tests.factories import InboundParcelFactory
-from tests.faults.processes import wait_until
 
 EXPECTED_TEXT_COUNTS = {QUOTE["senderPhone"]: 1, QUOTE["recipientPhone"]: 1}
 

@@ -1,11 +1,10 @@
-import os
-import shutil
 from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from tests.notifications.kannel import PROGRAM_NAMES, SEARCH_PATH, run_kannel
+from tests.programs import require_programs
 
 
 class CollectingSmtpHandler:
@@ -30,11 +29,7 @@ def received_emails(settings, unused_tcp_port):
 
 @pytest.fixture
 def kannel(settings, tmp_path, unused_tcp_port_factory):
-    if not all(shutil.which(name, path=SEARCH_PATH) for name in PROGRAM_NAMES):
-        reason = "Kannel is not installed (Debian packages: kannel, kannel-extras)"
-        if os.environ.get("CI"):
-            pytest.fail(reason)
-        pytest.skip(reason)
+    require_programs(*PROGRAM_NAMES, search_path=SEARCH_PATH)
     with run_kannel(tmp_path, unused_tcp_port_factory) as gateway:
         settings.SMS_BACKEND = "parcel_post.notifications.kannel.KannelSmsBackend"
         settings.KANNEL_URL = gateway.url

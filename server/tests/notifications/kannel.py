@@ -3,18 +3,19 @@
 import os
 import re
 import shutil
-import socket
 import subprocess
-import time
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import unquote_plus
 
+from dev.loopback import (
+    is_listening,
+    wait_until,
+)
+
 PROGRAM_NAMES = ["bearerbox", "smsbox", "fakesmsc"]
 SEARCH_PATH = os.pathsep.join([*os.get_exec_path(), "/usr/sbin", "/usr/lib/kannel/test"])
-TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.05
 
 CONFIGURATION = """\
 group = core
@@ -84,16 +85,3 @@ def run_kannel(directory, get_free_port):
         wait_until(lambda: is_listening(ports["sendsms"]))
         url = f"http://app:test-password@127.0.0.1:{ports['sendsms']}/cgi-bin/sendsms"
         yield Kannel(url, directory / "fakesmsc.log")
-
-
-def is_listening(port):
-    with socket.socket() as connection:
-        return connection.connect_ex(("127.0.0.1", port)) == 0
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"condition is still false after {TIMEOUT_SECONDS} s")
-        time.sleep(POLL_INTERVAL_SECONDS)
