@@ -506,6 +506,7 @@ paths:
           maxLength: 100
         description: A sender's or recipient's phone number, the recipient's last
           4 digits, or the start of a tracking code, recipient's number or recipient's
+          name. With the status at_station, also the start of any later word of that
           name.
       - in: query
         name: status

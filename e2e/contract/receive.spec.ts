@@ -65,6 +65,16 @@ test('a parcel moves to a new shelf', async ({station}) => {
   ).toMatchObject({results: [{id, shelf: 'Floor'}]});
 });
 
+test('a surname finds a waiting parcel', async ({station}) => {
+  const {id, recipientName} = await station.receiveParcel();
+
+  const page = await station.callApi('GET /parcels', {
+    query: {status: 'at_station', q: recipientName.split(' ').at(-1)},
+  });
+
+  expect(page).toMatchObject({results: [{id}]});
+});
+
 test('the last four digits find a waiting parcel', async ({station}) => {
   const {id, recipientPhone} = await station.receiveParcel();
 

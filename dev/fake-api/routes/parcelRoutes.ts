@@ -19,7 +19,9 @@ export const parcelRoutes = {
         (!period || isInPeriod(parcel.createdAt, period)) &&
         (!tab || STATUSES_BY_TAB[tab].includes(parcel.status)) &&
         (!status || parcel.status === status) &&
-        (!q || matchesSearch(parcel, q)),
+        (!q ||
+          matchesSearch(parcel, q) ||
+          (status === 'at_station' && matchesLaterName(parcel, q))),
     );
     return paginate(parcels.map(toSummary), cursor);
   },
@@ -91,9 +93,14 @@ function matchesSearch(parcel: ParcelRow, text: string): boolean {
     ) ||
     parcel.recipientPhone === phone ||
     parcel.senderPhone === phone ||
+    parcel.recipientPhone.startsWith(text) ||
     parcel.recipientPhone.slice(-4) === text ||
     parcel.recipientName.toLowerCase().startsWith(text.toLowerCase())
   );
+}
+
+function matchesLaterName(parcel: ParcelRow, text: string): boolean {
+  return parcel.recipientName.toLowerCase().includes(` ${text.toLowerCase()}`);
 }
 
 function sumPrices(parcels: ParcelRow[]): number {

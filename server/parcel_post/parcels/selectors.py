@@ -58,7 +58,11 @@ def filter_parcels(
     if status:
         parcels = parcels.filter(status=status)
     if search_text:
-        parcels = parcels.filter(build_search_condition(search_text))
+        condition = build_search_condition(search_text)
+        # No index serves a match on a later name, so it applies only to the few waiting parcels.
+        if status == ParcelStatus.AT_STATION:
+            condition |= Q(recipient_name__icontains=f" {search_text}")
+        parcels = parcels.filter(condition)
     return parcels
 
 

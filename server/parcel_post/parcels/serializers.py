@@ -57,7 +57,8 @@ class ParcelQuerySerializer(serializers.Serializer[Any]):
         allow_blank=True,
         help_text=(
             "A sender's or recipient's phone number, the recipient's last 4 digits, or the start "
-            "of a tracking code, recipient's number or recipient's name."
+            "of a tracking code, recipient's number or recipient's name. With the status "
+            "at_station, also the start of any later word of that name."
         ),
     )
 

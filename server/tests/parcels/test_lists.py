@@ -81,6 +81,12 @@ def test_search_keeps_matching_while_phone_is_typed(counter, searched_parcel, te
     assert counter.list_tracking_codes(q=text) == [searched_parcel.tracking_code]
 
 
+def test_search_of_waiting_parcels_matches_surname(counter, station):
+    parcel = ParcelFactory(station=station, status="at_station", recipient_name="Ada Ọlá")
+
+    assert counter.list_tracking_codes(status="at_station", q="ola") == [parcel.tracking_code]
+
+
 @pytest.mark.usefixtures("searched_parcel")
 @pytest.mark.parametrize("text", ["PP99999999", "9999", "%", "_"])
 def test_unrelated_text_matches_nothing(counter, text):

@@ -1,7 +1,7 @@
 export const collect = {
   title: 'Collect',
   searchLabel: 'Find the parcel',
-  searchHint: 'Tracking code, phone number or its last 4 digits',
+  searchHint: 'Tracking code, name, phone or its last 4 digits',
   scan: 'Scan the label',
   waiting: '{{total}} waiting',
   emptyTitle: 'No parcels are waiting',
