@@ -60,9 +60,11 @@ export function MessageSection({client, device}: PanelProps): ReactNode {
   );
 }
 
-/** Shows the newest message at phone width, where the panel is closed. CSS fades it out. */
+/** Shows the newest one-time code at phone width, where the panel is closed. CSS fades it out. */
 export function SmsNotification({client}: PanelProps): ReactNode {
-  const [message] = useMessages(client);
+  const message = useMessages(client).find(({text}) =>
+    text.includes('Parcel Post code to'),
+  );
   if (!message || Date.parse(message.sentAt) < PAGE_LOADED_AT) {
     return null;
   }

@@ -1,8 +1,11 @@
 import {createToastHook} from '@gluestack-ui/toast';
 import {useCallback, type PropsWithChildren, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import type {ThemeColors} from '@/shared/theme/colors';
 import {useThemedStyles} from '@/shared/theme/ThemeProvider';
@@ -69,7 +72,7 @@ function Toast({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // Covers the header's title, but not the buttons on either side of it.
-  const width = useWindowDimensions().width - 2 * sizes.touchTarget;
+  const width = useSafeAreaFrame().width - 2 * sizes.touchTarget;
   return (
     <Touchable
       aria-live="polite"
@@ -96,7 +99,6 @@ const createStyles = (colors: ThemeColors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      maxWidth: 336,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
