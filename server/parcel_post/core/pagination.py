@@ -14,7 +14,8 @@ class NewestFirstPagination(CursorPagination):
     """Pages of {results, nextCursor}. A subclass may order by another datetime field."""
 
     page_size = 20
-    ordering = "-created_at"
+    # The id keeps rows with equal timestamps in the same order on every page.
+    ordering = ("-created_at", "-id")
 
     def decode_cursor(self, request: Request) -> Cursor | None:
         try:

@@ -90,13 +90,15 @@ class Parcel(UuidModel, ShipmentDetails, CodeAttempts):
     class Meta:
         indexes = [
             models.Index(
-                fields=["station", "created_at", "status", *LIST_COLUMNS], name="parcel_period"
+                fields=["station", "created_at", "id", "status", *LIST_COLUMNS],
+                name="parcel_period",
             ),
             models.Index(
-                fields=["station", "status", "created_at", *LIST_COLUMNS], name="parcel_status"
+                fields=["station", "status", "created_at", "id", *LIST_COLUMNS],
+                name="parcel_status",
             ),
             models.Index(
-                fields=["is_in_shop", "station", "created_at", "shelf"], name="parcel_in_shop"
+                fields=["is_in_shop", "station", "created_at", "id", "shelf"], name="parcel_in_shop"
             ),
             models.Index(
                 fields=["direction", "station", "created_at", "price", "created_by"],

@@ -68,7 +68,7 @@ class ParcelShelfView(APIView):
 
 
 class OldestFirstPagination(NewestFirstPagination):
-    ordering = "created_at"
+    ordering = ("created_at", "id")
 
 
 @extend_schema_view(

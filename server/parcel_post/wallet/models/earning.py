@@ -24,9 +24,12 @@ class Earning(UuidModel):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
+        # To replace this index, add the new one first. Django otherwise indexes `station` alone,
+        # and MySQL then sums through that index, several times more slowly.
         indexes = [
             models.Index(
-                fields=["station", "created_at", "state", "kind", "amount"], name="earning_period"
+                fields=["station", "created_at", "id", "state", "kind", "amount"],
+                name="earning_period",
             ),
         ]
         constraints = [

@@ -16,7 +16,7 @@ from parcel_post.wallet.withdrawals.serializers import NewWithdrawalSerializer, 
 
 
 class WithdrawalPagination(NewestFirstPagination):
-    ordering = "-requested_at"
+    ordering = ("-requested_at", "-id")
 
 
 @extend_schema_view(
