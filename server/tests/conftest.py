@@ -5,6 +5,7 @@ from parcel_post.core import updates
 from tests import sms
 from tests.clients import create_api_client
 from tests.factories import StationFactory
+from tests.parcels.counter import CounterClient
 
 
 @pytest.fixture(autouse=True)
@@ -30,6 +31,11 @@ def owner(station):
 @pytest.fixture
 def owner_client(owner):
     return create_api_client(owner)
+
+
+@pytest.fixture
+def counter(station):
+    return CounterClient(station)
 
 
 @pytest.fixture

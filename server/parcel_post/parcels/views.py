@@ -36,6 +36,7 @@ class ParcelListView(ListAPIView[Parcel]):
     serializer_class = ParcelSummarySerializer
     pagination_class = NewestFirstPagination
 
+    # Any, because DRF's stubs do not allow a values() queryset here.
     def get_queryset(self) -> Any:
         filters = parse_input(ParcelQuerySerializer, self.request.query_params)
         parcels = selectors.filter_parcels(station=get_station(self.request), **filters)

@@ -47,6 +47,7 @@ class EarningListView(ListAPIView[Earning]):
     serializer_class = EarningSerializer
     pagination_class = NewestFirstPagination
 
+    # Any, because DRF's stubs do not allow a values() queryset here.
     def get_queryset(self) -> Any:
         query = parse_input(PeriodQuerySerializer, self.request.query_params)
         earnings = selectors.filter_earnings(station=get_station(self.request), **query)

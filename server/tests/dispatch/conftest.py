@@ -4,7 +4,6 @@ import pytest
 
 from parcel_post.dispatch.models import Courier
 from tests.factories import ParcelFactory
-from tests.parcels.counter import CounterClient
 from tests.sms import read_texts
 
 
@@ -12,11 +11,6 @@ from tests.sms import read_texts
 def _set_clock(time_machine):
     """Start each test on Monday 2 March 2026, at 09:10 in Lagos."""
     time_machine.move_to(datetime.fromisoformat("2026-03-02T08:10Z"))
-
-
-@pytest.fixture
-def counter(station):
-    return CounterClient(station)
 
 
 @pytest.fixture

@@ -13,11 +13,6 @@ def _set_clock(time_machine):
 
 
 @pytest.fixture
-def counter(station):
-    return CounterClient(station)
-
-
-@pytest.fixture
 def partner(db):
     return StationFactory(
         name="Garba Minimart", address="3 Herbert Macaulay Way, Wuse, Abuja", state_code="FC"

@@ -47,6 +47,7 @@ class RiderAdmin(ConsoleAdmin):
 class PickupAdmin(ReadOnlyAdmin):
     list_display = ["station", "rider_name", "rider_phone", "scheduled_for", "status_label"]
     list_filter = [WorkQueueFilter, "status"]
+    # Disables the admin's automatic joins; get_queryset prefetches instead.
     list_select_related: list[str] = []
     search_fields = ["station__name", "rider_name"]
     search_help_text = "Station or rider"

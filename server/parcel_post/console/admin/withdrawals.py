@@ -37,6 +37,7 @@ class WithdrawalAdmin(ReadOnlyAdmin):
         "requested_at",
     ]
     list_filter = [WorkQueueFilter, "state"]
+    # Disables the admin's automatic joins; get_queryset prefetches instead.
     list_select_related: list[str] = []
     search_fields = ["station__name", "=account_number", "=id"]
     search_help_text = "Station, account number or reference"

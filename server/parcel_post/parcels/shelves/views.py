@@ -82,6 +82,7 @@ class StoredParcelListView(ListAPIView[Parcel]):
     serializer_class = ParcelSummarySerializer
     pagination_class = OldestFirstPagination
 
+    # Any, because DRF's stubs do not allow a values() queryset here.
     def get_queryset(self) -> Any:
         query = parse_input(StoredParcelQuerySerializer, self.request.query_params)
         parcels = selectors.filter_stored_parcels(station=get_station(self.request), **query)
